@@ -1,0 +1,48 @@
+import type { Box, Point3D, Size } from './geometry';
+
+/** An eye whose open probability is below this value is closed. */
+export const EYE_CLOSED_PROBABILITY = 0.3;
+
+export interface FaceObservation {
+  /** Stable while the face is tracked, and unique among faces and hands. */
+  trackId: number;
+  box: Box;
+  /** Null when the eyes cannot be measured. Missing eye data is never "closed". */
+  eyeOpenProbabilities: [number, number] | null;
+  /** Positive up. */
+  pitchDegrees: number;
+  /** Positive toward image right. */
+  yawDegrees: number;
+}
+
+export interface HandObservation {
+  /** Stable while the hand is tracked, and unique among faces and hands. */
+  trackId: number;
+  box: Box;
+  landmarks: Point3D[];
+}
+
+/** What one camera frame shows. Boxes are 0–1 fractions of the upright, unmirrored frame. */
+export interface FrameObservation {
+  /** On the camera's clock, whose origin is arbitrary. */
+  timestampMs: number;
+  /** In pixels. */
+  frameSize: Size;
+  /** Mean luma, from 0 (black) to 1 (white). */
+  brightness: number;
+  faces: FaceObservation[];
+  hands: HandObservation[];
+}
+
+/** Eye landmarks degrade on narrower faces. */
+const MIN_BLINK_FACE_WIDTH_PIXELS = 30;
+
+export function isWithinBlinkRange(face: FaceObservation, frameSize: Size): boolean {
+  return face.box.width * frameSize.width >= MIN_BLINK_FACE_WIDTH_PIXELS;
+}
+
+export function hasClosedEyes(face: FaceObservation): boolean {
+  return (
+    face.eyeOpenProbabilities?.every((probability) => probability < EYE_CLOSED_PROBABILITY) ?? false
+  );
+}
