@@ -19,7 +19,10 @@ export interface HandObservation {
   /** Stable while the hand is tracked, and unique among faces and hands. */
   trackId: number;
   box: Box;
+  /** The 21 MediaPipe hand landmarks, in frame pixels. `z` grows away from the camera. */
   landmarks: Point3D[];
+  /** From 0 (a left hand) to 1 (a right hand). */
+  rightHandProbability: number;
 }
 
 /** What one camera frame shows. Boxes are 0–1 fractions of the upright, unmirrored frame. */
