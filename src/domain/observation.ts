@@ -38,7 +38,7 @@ export interface FrameObservation {
 }
 
 /** Eye landmarks degrade on narrower faces. */
-const MIN_BLINK_FACE_WIDTH_PIXELS = 30;
+export const MIN_BLINK_FACE_WIDTH_PIXELS = 30;
 
 export function isWithinBlinkRange(face: FaceObservation, frameSize: Size): boolean {
   return face.box.width * frameSize.width >= MIN_BLINK_FACE_WIDTH_PIXELS;

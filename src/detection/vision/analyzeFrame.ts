@@ -1,0 +1,76 @@
+'worklet';
+
+import type { FrameObservation } from '../../domain/observation';
+import { measureBrightness } from './brightness';
+import { getFaceObservations, updateFaceTracks } from './faceTracker';
+import type { VisionFrame } from './frame';
+import type { FrameAnalysis } from './frameAnalysis';
+import { createFrameImage } from './frameImage';
+import { getHandObservations, updateHandTracks } from './handTracker';
+import { runNextSearch } from './search';
+import { getFaceSearchRegions } from './searchRegions';
+import type { TrackerState, VisionContext } from './visionContext';
+
+/** After a longer gap between frames, people are no longer where their tracks are. */
+const MAX_FRAME_GAP_MS = 1000;
+
+export interface AnalysisOptions {
+  isHandDetectionEnabled: boolean;
+}
+
+function isNextFrame(state: TrackerState, frame: VisionFrame): boolean {
+  const gapMs = frame.timestampMs - state.timestampMs;
+  const { width, height } = state.frameSize;
+  return (
+    gapMs >= 0 && gapMs <= MAX_FRAME_GAP_MS && frame.width === width && frame.height === height
+  );
+}
+
+function createTrackerState({ width, height, timestampMs }: VisionFrame): TrackerState {
+  return {
+    frameSize: { width, height },
+    timestampMs,
+    faceTracks: [],
+    handTracks: [],
+    faceSearchRegions: getFaceSearchRegions({ width, height }),
+    faceSearchCount: 0,
+    faceSearchedAtMs: -Infinity,
+    wholeFrameSearchedAtMs: -Infinity,
+  };
+}
+
+/** Finds the faces and hands in `frame`. Call it at most 15 times a second, in frame order. */
+export function analyzeFrame(
+  context: VisionContext,
+  frame: VisionFrame,
+  { isHandDetectionEnabled }: AnalysisOptions,
+): FrameObservation {
+  if (context.trackerState === null || !isNextFrame(context.trackerState, frame)) {
+    context.trackerState = createTrackerState(frame);
+  }
+  const state = context.trackerState;
+  const { timestampMs } = frame;
+  state.timestampMs = timestampMs;
+
+  const analysis: FrameAnalysis = {
+    image: createFrameImage(context.renderer, frame),
+    frameSize: state.frameSize,
+    timestampMs,
+    models: context.models,
+    createTrackId: () => context.nextTrackId++,
+  };
+  try {
+    state.faceTracks = updateFaceTracks(analysis, state.faceTracks);
+    state.handTracks = isHandDetectionEnabled ? updateHandTracks(analysis, state.handTracks) : [];
+    runNextSearch(analysis, state, isHandDetectionEnabled);
+    return {
+      timestampMs,
+      frameSize: state.frameSize,
+      brightness: measureBrightness(analysis),
+      faces: getFaceObservations(state.faceTracks, timestampMs),
+      hands: getHandObservations(state.handTracks, timestampMs),
+    };
+  } finally {
+    analysis.image.dispose();
+  }
+}

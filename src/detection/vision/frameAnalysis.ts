@@ -1,0 +1,24 @@
+'worklet';
+
+import type { Size } from '../../domain/geometry';
+import { getElement } from '../math';
+import type { FrameImage } from './frameImage';
+import type { VisionModels } from './models';
+
+/** What every stage needs to analyze one frame. */
+export interface FrameAnalysis {
+  image: FrameImage;
+  frameSize: Size;
+  timestampMs: number;
+  models: VisionModels;
+  createTrackId: () => number;
+}
+
+/** Returns a view of output `index`, valid until the model runs again. */
+export function getTensor(outputs: ArrayBuffer[], index: number): Float32Array {
+  return new Float32Array(getElement(outputs, index));
+}
+
+export function computeSigmoid(logit: number): number {
+  return 1 / (1 + Math.exp(-logit));
+}

@@ -1,0 +1,51 @@
+'worklet';
+
+import type { Point3D } from '../../domain/geometry';
+import { computeDirection, getElement } from '../math';
+import { getTensor, type FrameAnalysis } from './frameAnalysis';
+import { computeBounds, expandToSquare, projectToFrame, readLandmark, type Region } from './region';
+
+const INPUT_SIZE = 224;
+const LANDMARK_COUNT = 21;
+const MIN_PRESENCE = 0.5;
+const WRIST = 0;
+const MIDDLE_FINGER_KNUCKLE = 9;
+
+/** The crop that the model was trained on. It leaves out the fingertips, which move the most. */
+const TRACKING_REGION = {
+  landmarks: [0, 1, 2, 3, 5, 6, 9, 10, 13, 14, 17, 18],
+  scale: 2,
+  shift: 0.1,
+};
+
+export interface HandMeasurement {
+  /** Where to crop the next frame. */
+  region: Region;
+  landmarks: Point3D[];
+  rightHandProbability: number;
+}
+
+/** Returns null when `region` shows no hand. The fingers must point to the top of `region`. */
+export function measureHand(analysis: FrameAnalysis, region: Region): HandMeasurement | null {
+  const input = analysis.image.crop(region, INPUT_SIZE).buffer;
+  const outputs = analysis.models.handLandmarks.runSync([input]);
+  if (getElement(getTensor(outputs, 1), 0) < MIN_PRESENCE) return null;
+
+  const tensor = getTensor(outputs, 0);
+  const landmarks = Array.from({ length: LANDMARK_COUNT }, (_, index) =>
+    projectToFrame(readLandmark(tensor, index), region, INPUT_SIZE),
+  );
+  const direction = computeDirection(
+    getElement(landmarks, WRIST),
+    getElement(landmarks, MIDDLE_FINGER_KNUCKLE),
+  );
+  const bounds = computeBounds(
+    TRACKING_REGION.landmarks.map((index) => getElement(landmarks, index)),
+    direction + Math.PI / 2,
+  );
+  return {
+    region: expandToSquare(bounds, TRACKING_REGION.scale, TRACKING_REGION.shift),
+    landmarks,
+    rightHandProbability: getElement(getTensor(outputs, 2), 0),
+  };
+}
