@@ -29,3 +29,6 @@ export interface Shot extends CaptureDetails, MediaMetadata {
   /** Null when no thumbnail could be created. */
   thumbnailFileName: string | null;
 }
+
+/** A capture whose file is being written to app storage. */
+export type PendingShot = CaptureDetails & Pick<Shot, 'id' | 'kind' | 'createdAt' | 'fileName'>;
