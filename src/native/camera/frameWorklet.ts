@@ -1,0 +1,109 @@
+import { Skia } from '@shopify/react-native-skia';
+import { Platform } from 'react-native';
+import type { Frame } from 'react-native-vision-camera';
+import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
+import { analyzeFrame } from '../../detection/vision/analyzeFrame';
+import type { VisionFrame } from '../../detection/vision/frame';
+import type { VisionModels } from '../../detection/vision/models';
+import { createVisionContext, type VisionContext } from '../../detection/vision/visionContext';
+import type { FrameObservation } from '../../domain/observation';
+import type { CameraPreviewProps } from '../../services/camera';
+
+export type AnalysisOptions = Pick<
+  CameraPreviewProps,
+  'isHandDetectionEnabled' | 'onObservation' | 'onDetectionError'
+>;
+
+interface AnalysisState {
+  workletId: number;
+  /** Null before the first frame and after a failure. */
+  context: VisionContext | null;
+  lastIntervalIndex: number;
+  hasReportedError: boolean;
+}
+
+declare global {
+  /** Exists on the frame runtime only. A worklet cannot keep state in a captured variable. */
+  var frameAnalysisState: AnalysisState | undefined;
+}
+
+/** At most one frame of each interval is analyzed. */
+const ANALYSIS_INTERVAL_MS = 1000 / 15;
+
+let workletCount = 0;
+
+function getAnalysisState(workletId: number): AnalysisState {
+  'worklet';
+  if (globalThis.frameAnalysisState?.workletId !== workletId) {
+    globalThis.frameAnalysisState = {
+      workletId,
+      context: null,
+      lastIntervalIndex: -1,
+      hasReportedError: false,
+    };
+  }
+  return globalThis.frameAnalysisState;
+}
+
+function getTimestampMs(frame: Frame, isIos: boolean): number {
+  'worklet';
+  // frame.timestamp is in seconds on iOS and nanoseconds on Android.
+  return isIos ? frame.timestamp * 1000 : frame.timestamp / 1_000_000;
+}
+
+/** The pixels alias camera memory, and are invalid after `frame.dispose()`. */
+function toVisionFrame(frame: Frame, isIos: boolean): VisionFrame {
+  'worklet';
+  // An iOS frame has no planes. On Android, the frame's own buffer needs a HardwareBuffer lock,
+  // which fails on some devices.
+  const source = isIos ? frame : frame.getPlanes()[0];
+  if (!source) throw new Error('frame.getPlanes() returned no plane');
+  return {
+    pixels: new Uint8Array(source.getPixelBuffer()),
+    width: frame.width,
+    height: frame.height,
+    bytesPerRow: source.bytesPerRow,
+    pixelFormat: isIos ? 'bgra' : 'rgba',
+    timestampMs: getTimestampMs(frame, isIos),
+  };
+}
+
+/** Returns the frame callback. It starts with no tracks, and reports at most one error. */
+export function createFrameWorklet(
+  models: VisionModels,
+  { isHandDetectionEnabled, onObservation, onDetectionError }: AnalysisOptions,
+): (frame: Frame) => void {
+  workletCount += 1;
+  const workletId = workletCount;
+  const isIos = Platform.OS === 'ios';
+  // Frames are dropped while the JavaScript thread is busy, so observations never queue.
+  const isDeliveryPending = createSynchronizable(false);
+
+  function deliverObservation(observation: FrameObservation): void {
+    isDeliveryPending.setBlocking(false);
+    onObservation(observation);
+  }
+
+  return (frame) => {
+    'worklet';
+    const state = getAnalysisState(workletId);
+    try {
+      const intervalIndex = Math.floor(getTimestampMs(frame, isIos) / ANALYSIS_INTERVAL_MS);
+      if (intervalIndex <= state.lastIntervalIndex || isDeliveryPending.getBlocking()) return;
+      state.lastIntervalIndex = intervalIndex;
+
+      state.context ??= createVisionContext(Skia, models);
+      const visionFrame = toVisionFrame(frame, isIos);
+      const observation = analyzeFrame(state.context, visionFrame, { isHandDetectionEnabled });
+      isDeliveryPending.setBlocking(true);
+      scheduleOnRN(deliverObservation, observation);
+    } catch (error) {
+      state.context = null;
+      if (!state.hasReportedError) scheduleOnRN(onDetectionError, String(error));
+      state.hasReportedError = true;
+    } finally {
+      // The camera stalls when it runs out of buffers.
+      frame.dispose();
+    }
+  };
+}

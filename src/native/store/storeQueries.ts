@@ -1,0 +1,44 @@
+import * as Iap from 'expo-iap';
+import { Platform } from 'react-native';
+import { PRODUCT_IDS } from '../../domain/entitlement';
+import { findBasePlan } from './storeRecords';
+
+export const SKUS = Object.values(PRODUCT_IDS);
+
+/** A pending Google Play purchase grants nothing and must not be acknowledged. */
+export function isPaidSubscription({ productId, purchaseState }: Iap.Purchase): boolean {
+  return purchaseState === 'purchased' && SKUS.includes(productId);
+}
+
+export async function querySubscriptions(skus: string[]): Promise<Iap.ProductOrSubscription[]> {
+  return (await Iap.fetchProducts({ skus, type: 'subs' })) ?? [];
+}
+
+export async function queryPlayPurchases(): Promise<Iap.Purchase[]> {
+  return (await Iap.getAvailablePurchases()).filter(isPaidSubscription);
+}
+
+export async function createPurchaseRequest(
+  sku: string,
+): Promise<Iap.RequestSubscriptionPropsByPlatforms> {
+  if (Platform.OS === 'ios') return { apple: { sku } };
+
+  const [product] = await querySubscriptions([sku]);
+  const offerToken = product && findBasePlan(product)?.offerTokenAndroid;
+  if (!offerToken) throw new Error(`Google Play has no base plan for product ${sku}`);
+  const google: Iap.RequestSubscriptionAndroidProps = {
+    skus: [sku],
+    subscriptionOffers: [{ sku, offerToken }],
+  };
+
+  // Google Play has no subscription groups: it bills both plans unless one replaces the other.
+  const otherPlan = (await queryPlayPurchases()).find(({ productId }) => productId !== sku);
+  if (otherPlan) {
+    google.purchaseToken = otherPlan.purchaseToken;
+    google.subscriptionProductReplacementParams = {
+      oldProductId: otherPlan.productId,
+      replacementMode: 'with-time-proration',
+    };
+  }
+  return { google };
+}
