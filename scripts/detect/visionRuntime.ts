@@ -30,8 +30,7 @@ function printLiteRtError(message: string): void {
   if (!/^(INFO|WARNING):/.test(message)) console.error(message);
 }
 
-/** Loads the models and Skia as WebAssembly. Call it once per process. */
-export async function loadVisionRuntime(): Promise<VisionRuntime> {
+async function loadVisionRuntime(): Promise<VisionRuntime> {
   const skia = createSkiaApi(await initializeCanvasKit());
   Object.assign(globalThis, {
     self: globalThis,
@@ -46,4 +45,12 @@ export async function loadVisionRuntime(): Promise<VisionRuntime> {
     async (name) => new Uint8Array(await readFile(path.join(MODEL_DIRECTORY, `${name}.tflite`))),
   );
   return { skia, models };
+}
+
+let runtime: Promise<VisionRuntime> | undefined;
+
+/** Returns the models and Skia, as WebAssembly. LiteRT can be loaded only once per process. */
+export function getVisionRuntime(): Promise<VisionRuntime> {
+  runtime ??= loadVisionRuntime();
+  return runtime;
 }
