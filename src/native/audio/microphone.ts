@@ -24,12 +24,14 @@ export function createMicrophone(audioSession: AudioSession): Microphone {
   }
 
   async function closeStream(): Promise<void> {
-    await runLogged('AudioStream.stop', () => {
-      stream?.removeAllListeners('audioStreamBuffer');
-      stream?.stop();
-      stream?.release();
-    });
+    if (!stream) return;
+    const closingStream = stream;
     stream = null;
+    await runLogged('AudioStream.stop', () => {
+      closingStream.removeAllListeners('audioStreamBuffer');
+      closingStream.stop();
+      closingStream.release();
+    });
     await audioSession.releaseInput('microphone');
   }
 

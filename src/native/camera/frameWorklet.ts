@@ -15,11 +15,8 @@ export type AnalysisOptions = Pick<
 >;
 
 interface AnalysisState {
-  workletId: number;
-  /** Null before the first frame and after a failure. */
-  context: VisionContext | null;
-  lastIntervalIndex: number;
-  hasReportedError: boolean;
+  context: VisionContext;
+  lastIntervalIndex: number | null;
 }
 
 declare global {
@@ -30,18 +27,12 @@ declare global {
 /** At most one frame of each interval is analyzed. */
 const ANALYSIS_INTERVAL_MS = 1000 / 15;
 
-let workletCount = 0;
-
-function getAnalysisState(workletId: number): AnalysisState {
+function getAnalysisState(models: VisionModels): AnalysisState {
   'worklet';
-  if (globalThis.frameAnalysisState?.workletId !== workletId) {
-    globalThis.frameAnalysisState = {
-      workletId,
-      context: null,
-      lastIntervalIndex: -1,
-      hasReportedError: false,
-    };
-  }
+  globalThis.frameAnalysisState ??= {
+    context: createVisionContext(Skia, models),
+    lastIntervalIndex: null,
+  };
   return globalThis.frameAnalysisState;
 }
 
@@ -68,16 +59,15 @@ function toVisionFrame(frame: Frame, isIos: boolean): VisionFrame {
   };
 }
 
-/** Returns the frame callback. It starts with no tracks, and reports at most one error. */
+/** Returns the frame output's callback. It reports at most one error, and keeps trying after it. */
 export function createFrameWorklet(
   models: VisionModels,
   { isHandDetectionEnabled, onObservation, onDetectionError }: AnalysisOptions,
 ): (frame: Frame) => void {
-  workletCount += 1;
-  const workletId = workletCount;
   const isIos = Platform.OS === 'ios';
   // Frames are dropped while the JavaScript thread is busy, so observations never queue.
   const isDeliveryPending = createSynchronizable(false);
+  const hasReportedError = createSynchronizable(false);
 
   function deliverObservation(observation: FrameObservation): void {
     isDeliveryPending.setBlocking(false);
@@ -86,21 +76,21 @@ export function createFrameWorklet(
 
   return (frame) => {
     'worklet';
-    const state = getAnalysisState(workletId);
     try {
+      const state = getAnalysisState(models);
       const intervalIndex = Math.floor(getTimestampMs(frame, isIos) / ANALYSIS_INTERVAL_MS);
-      if (intervalIndex <= state.lastIntervalIndex || isDeliveryPending.getBlocking()) return;
+      if (intervalIndex === state.lastIntervalIndex || isDeliveryPending.getBlocking()) return;
       state.lastIntervalIndex = intervalIndex;
 
-      state.context ??= createVisionContext(Skia, models);
       const visionFrame = toVisionFrame(frame, isIos);
       const observation = analyzeFrame(state.context, visionFrame, { isHandDetectionEnabled });
       isDeliveryPending.setBlocking(true);
       scheduleOnRN(deliverObservation, observation);
     } catch (error) {
-      state.context = null;
-      if (!state.hasReportedError) scheduleOnRN(onDetectionError, String(error));
-      state.hasReportedError = true;
+      // The exception may have left a track or a canvas in an inconsistent state.
+      globalThis.frameAnalysisState = undefined;
+      if (!hasReportedError.getBlocking()) scheduleOnRN(onDetectionError, String(error));
+      hasReportedError.setBlocking(true);
     } finally {
       // The camera stalls when it runs out of buffers.
       frame.dispose();

@@ -1,4 +1,11 @@
-import * as Iap from 'expo-iap';
+import {
+  fetchProducts,
+  getAvailablePurchases,
+  type ProductOrSubscription,
+  type Purchase,
+  type RequestSubscriptionAndroidProps,
+  type RequestSubscriptionPropsByPlatforms,
+} from 'expo-iap';
 import { Platform } from 'react-native';
 import { PRODUCT_IDS } from '../../domain/entitlement';
 import { findBasePlan } from './storeRecords';
@@ -6,27 +13,27 @@ import { findBasePlan } from './storeRecords';
 export const SKUS = Object.values(PRODUCT_IDS);
 
 /** A pending Google Play purchase grants nothing and must not be acknowledged. */
-export function isPaidSubscription({ productId, purchaseState }: Iap.Purchase): boolean {
+export function isPaidSubscription({ productId, purchaseState }: Purchase): boolean {
   return purchaseState === 'purchased' && SKUS.includes(productId);
 }
 
-export async function querySubscriptions(skus: string[]): Promise<Iap.ProductOrSubscription[]> {
-  return (await Iap.fetchProducts({ skus, type: 'subs' })) ?? [];
+export async function querySubscriptions(skus: string[]): Promise<ProductOrSubscription[]> {
+  return (await fetchProducts({ skus, type: 'subs' })) ?? [];
 }
 
-export async function queryPlayPurchases(): Promise<Iap.Purchase[]> {
-  return (await Iap.getAvailablePurchases()).filter(isPaidSubscription);
+export async function queryPlayPurchases(): Promise<Purchase[]> {
+  return (await getAvailablePurchases()).filter(isPaidSubscription);
 }
 
 export async function createPurchaseRequest(
   sku: string,
-): Promise<Iap.RequestSubscriptionPropsByPlatforms> {
+): Promise<RequestSubscriptionPropsByPlatforms> {
   if (Platform.OS === 'ios') return { apple: { sku } };
 
   const [product] = await querySubscriptions([sku]);
   const offerToken = product && findBasePlan(product)?.offerTokenAndroid;
   if (!offerToken) throw new Error(`Google Play has no base plan for product ${sku}`);
-  const google: Iap.RequestSubscriptionAndroidProps = {
+  const google: RequestSubscriptionAndroidProps = {
     skus: [sku],
     subscriptionOffers: [{ sku, offerToken }],
   };

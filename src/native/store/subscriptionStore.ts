@@ -1,5 +1,15 @@
 import Constants from 'expo-constants';
-import * as Iap from 'expo-iap';
+import {
+  deepLinkToSubscriptions,
+  ErrorCode,
+  finishTransaction,
+  getActiveSubscriptions,
+  initConnection,
+  purchaseUpdatedListener,
+  requestPurchase,
+  restorePurchases,
+  type Purchase,
+} from 'expo-iap';
 import { Platform } from 'react-native';
 import type {
   PurchaseResult,
@@ -18,7 +28,7 @@ import {
 import { toStoreProduct, toTransaction } from './storeRecords';
 
 async function connect(): Promise<void> {
-  const isConnected = await Iap.initConnection();
+  const isConnected = await initConnection();
   if (!isConnected) throw new Error('initConnection returned false');
 }
 
@@ -30,17 +40,17 @@ async function fetchProducts(): Promise<StoreProduct[]> {
   return products;
 }
 
-async function restorePurchases(): Promise<void> {
+async function synchronizeAccount(): Promise<void> {
   try {
-    await Iap.restorePurchases();
+    await restorePurchases();
   } catch (error) {
     // Dismissing the sign-in sheet is not a store failure.
-    if (!hasErrorCode(error, [Iap.ErrorCode.UserCancelled])) throw error;
+    if (!hasErrorCode(error, [ErrorCode.UserCancelled])) throw error;
   }
 }
 
 async function openSubscriptionManagement(productId: string | null): Promise<void> {
-  await Iap.deepLinkToSubscriptions({
+  await deepLinkToSubscriptions({
     skuAndroid: productId,
     packageNameAndroid: Constants.expoConfig?.android?.package,
   });
@@ -48,9 +58,9 @@ async function openSubscriptionManagement(productId: string | null): Promise<voi
 
 export function createSubscriptionStore(): SubscriptionStore {
   /** By transaction id. expo-iap needs the whole record to finish a transaction. */
-  const unfinishedPurchases = new Map<string, Iap.Purchase>();
+  const unfinishedPurchases = new Map<string, Purchase>();
 
-  function trackPurchase(purchase: Iap.Purchase): StoreTransaction {
+  function trackPurchase(purchase: Purchase): StoreTransaction {
     const isFinished = 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid;
     if (!isFinished) unfinishedPurchases.set(purchase.id, purchase);
     return toTransaction(purchase);
@@ -60,32 +70,32 @@ export function createSubscriptionStore(): SubscriptionStore {
     // Google Play sends no event for a payment that completes while the app is closed.
     if (Platform.OS === 'android') return (await queryPlayPurchases()).map(trackPurchase);
     // During the billing grace period `isActive` is false, and getAvailablePurchases omits the plan.
-    return (await Iap.getActiveSubscriptions(SKUS)).map(toTransaction);
+    return (await getActiveSubscriptions(SKUS)).map(toTransaction);
   }
 
-  async function requestPurchase(productId: string): Promise<PurchaseResult> {
+  async function purchaseProduct(productId: string): Promise<PurchaseResult> {
     const request = await createPurchaseRequest(productId);
     try {
       // iOS resolves to one purchase, and Android to an array.
-      const [purchase] = [await Iap.requestPurchase({ type: 'subs', request })].flat();
+      const [purchase] = [await requestPurchase({ type: 'subs', request })].flat();
       if (!purchase || !isPaidSubscription(purchase)) return { status: 'pending' };
       return { status: 'purchased', transaction: trackPurchase(purchase) };
     } catch (error) {
-      if (!hasErrorCode(error, [Iap.ErrorCode.AlreadyOwned])) return toFailedPurchaseResult(error);
+      if (!hasErrorCode(error, [ErrorCode.AlreadyOwned])) return toFailedPurchaseResult(error);
       const [transaction] = await fetchEntitlements();
       return transaction ? { status: 'purchased', transaction } : { status: 'refused' };
     }
   }
 
-  async function finishTransaction({ id }: StoreTransaction): Promise<void> {
+  async function finishPurchase({ id }: StoreTransaction): Promise<void> {
     const purchase = unfinishedPurchases.get(id);
     if (!purchase) return;
-    await Iap.finishTransaction({ purchase, isConsumable: false });
+    await finishTransaction({ purchase, isConsumable: false });
     unfinishedPurchases.delete(id);
   }
 
   function addTransactionListener(listener: (transaction: StoreTransaction) => void): () => void {
-    const subscription = Iap.purchaseUpdatedListener((purchase) => {
+    const subscription = purchaseUpdatedListener((purchase) => {
       if (isPaidSubscription(purchase)) listener(trackPurchase(purchase));
     });
     return () => subscription.remove();
@@ -96,9 +106,9 @@ export function createSubscriptionStore(): SubscriptionStore {
     connect,
     fetchProducts,
     fetchEntitlements,
-    requestPurchase,
-    restorePurchases,
-    finishTransaction,
+    requestPurchase: purchaseProduct,
+    restorePurchases: synchronizeAccount,
+    finishTransaction: finishPurchase,
     addTransactionListener,
     openSubscriptionManagement,
   };

@@ -1,0 +1,84 @@
+// The part of react-native-vision-camera that src/native/ uses. Call `resetCamera` before each test.
+
+function createMocks() {
+  const recorder = { startRecording: jest.fn(), stopRecording: jest.fn() };
+  return {
+    recorder,
+    createRecorder: jest.fn().mockResolvedValue(recorder),
+    capturePhotoToFile: jest.fn().mockResolvedValue({ filePath: '/tmp/new photo.jpeg' }),
+    frontCamera: { position: 'front' } as object | undefined,
+    orientationManager: { startOrientationUpdates: jest.fn(), stopOrientationUpdates: jest.fn() },
+    session: {
+      configure: jest.fn(),
+      start: jest.fn(),
+      stop: jest.fn(),
+      addOnStartedListener: jest.fn(),
+      addOnErrorListener: jest.fn(),
+      addOnInterruptionStartedListener: jest.fn(),
+      addOnInterruptionEndedListener: jest.fn(),
+    },
+  };
+}
+
+export const nativeCamera = createMocks();
+
+export const CommonResolutions = { HIGHEST_4_3: 'HIGHEST_4_3', FHD_16_9: 'FHD_16_9' };
+export const NativePreviewView = 'NativePreviewView';
+
+export const VisionCamera = {
+  createCameraSession: jest.fn(async () => nativeCamera.session),
+  createOrientationManager: () => nativeCamera.orientationManager,
+  createPreviewOutput: () => ({ type: 'preview' }),
+  createFrameOutput: (options: object) => ({ type: 'frame', options }),
+  createPhotoOutput: (options: object) => ({
+    type: 'photo',
+    options,
+    capturePhotoToFile: nativeCamera.capturePhotoToFile,
+  }),
+  createVideoOutput: (options: object) => ({
+    type: 'video',
+    options,
+    createRecorder: nativeCamera.createRecorder,
+  }),
+};
+
+export async function getDefaultCameraDevice(position: string) {
+  return position === 'front' ? nativeCamera.frontCamera : undefined;
+}
+
+export function resetCamera() {
+  VisionCamera.createCameraSession.mockClear();
+  Object.assign(nativeCamera, createMocks());
+}
+
+export function emitOrientation(orientation: string) {
+  const [onChanged] = nativeCamera.orientationManager.startOrientationUpdates.mock.lastCall;
+  onChanged(orientation);
+}
+
+export function emitSessionEvent(
+  name: 'Started' | 'Error' | 'InterruptionStarted' | 'InterruptionEnded',
+) {
+  const [listener] = nativeCamera.session[`addOn${name}Listener`].mock.lastCall;
+  listener();
+}
+
+export function emitRecordingFinished(reason: string) {
+  const [onFinished] = nativeCamera.recorder.startRecording.mock.lastCall;
+  onFinished('/video.mov', reason);
+}
+
+export function emitRecordingError(message: string) {
+  const [, onError] = nativeCamera.recorder.startRecording.mock.lastCall;
+  onError(new Error(message));
+}
+
+/** Returns the outputs of the latest `configure` call, by type, with their mirror modes. */
+export function getConnectedOutputs() {
+  const [[connection]] = nativeCamera.session.configure.mock.lastCall;
+  const entries = (connection?.outputs ?? []).map(({ output, mirrorMode }) => [
+    output.type,
+    { ...output, mirrorMode },
+  ]);
+  return Object.fromEntries(entries);
+}
