@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage } from '../../services/storage';
-import { deleteTemporaryFiles, listEntries } from './temporaryFiles';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 function getShotDirectory(): Directory {
   return new Directory(Paths.document, 'shots');
@@ -20,7 +20,6 @@ export const fileStorage: FileStorage = {
     const file = new File(uri);
     if (file.exists) file.delete();
   },
-  listFileNames: async () => listEntries(getShotDirectory()).map(({ name }) => name),
   async getFileSizeBytes(fileName) {
     const file = getStoredFile(fileName);
     return file.exists ? file.size : null;

@@ -19,7 +19,7 @@ function getPhotoDirectory(): Directory {
   return Platform.OS === 'ios' ? new Directory(Paths.document.parentDirectory, 'tmp') : Paths.cache;
 }
 
-export function listEntries(directory: Directory): (Directory | File)[] {
+function listEntries(directory: Directory): (Directory | File)[] {
   return directory.exists ? directory.list() : [];
 }
 
