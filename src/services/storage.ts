@@ -18,7 +18,6 @@ export interface FileStorage {
   moveFile: (sourceUri: string, fileName: string) => Promise<void>;
   /** Deletes a stored or temporary file. Resolves when the file is already missing. */
   deleteFile: (uri: string) => Promise<void>;
-  listFileNames: () => Promise<string[]>;
   /** Resolves to null when the file is missing. */
   getFileSizeBytes: (fileName: string) => Promise<number | null>;
   /** Deletes the capture, thumbnail and share files of earlier launches. Call before capturing. */
