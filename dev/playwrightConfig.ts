@@ -1,0 +1,28 @@
+import path from 'node:path';
+import type { PlaywrightTestConfig } from '@playwright/test';
+import which from 'which';
+
+const PROJECT_DIRECTORY = path.join(__dirname, '..');
+export const PREVIEW_URL = 'http://localhost:8081';
+
+/** What the end-to-end tests and the screenshots share: the dev server and the system's Chromium. */
+export const previewConfig: PlaywrightTestConfig = {
+  outputDir: path.join(PROJECT_DIRECTORY, 'test-results'),
+  reporter: 'list',
+  workers: 1,
+  use: {
+    baseURL: PREVIEW_URL,
+    launchOptions: {
+      executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
+      args: ['--autoplay-policy=no-user-gesture-required'],
+    },
+  },
+  webServer: {
+    command: 'npm run dev',
+    cwd: PROJECT_DIRECTORY,
+    // The server answers once it has built the bundle, which takes minutes with an empty cache.
+    url: `${PREVIEW_URL}/dev/index.bundle?platform=web&dev=true`,
+    timeout: 600_000,
+    reuseExistingServer: true,
+  },
+};

@@ -1,0 +1,42 @@
+import type { MediaKind } from '../../src/domain/shot';
+import type { MediaDecoder } from '../../src/services/media';
+import {
+  encodeJpeg,
+  getMediaSize,
+  limitSize,
+  loadImage,
+  loadVideo,
+  resetCanvas,
+  waitForVideoEvent,
+  type MediaElement,
+} from '../mediaElements';
+
+const THUMBNAIL_SIDE_LENGTH = 640;
+
+function loadMedia(uri: string, kind: MediaKind): Promise<MediaElement> {
+  return kind === 'photo' ? loadImage(uri) : loadVideo(uri);
+}
+
+async function readDurationSec(video: HTMLVideoElement): Promise<number> {
+  if (video.duration === Infinity) {
+    // MediaRecorder writes no duration. Seeking past the end makes the browser compute it.
+    video.currentTime = Number.MAX_SAFE_INTEGER;
+    await waitForVideoEvent(video, 'seeked');
+  }
+  return video.duration;
+}
+
+export const browserMediaDecoder: MediaDecoder = {
+  async readMetadata(uri, kind) {
+    const media = await loadMedia(uri, kind);
+    const durationSec = media instanceof HTMLVideoElement ? await readDurationSec(media) : null;
+    return { ...getMediaSize(media), durationSec };
+  },
+  async createThumbnail(uri, kind) {
+    const media = await loadMedia(uri, kind);
+    const size = limitSize(getMediaSize(media), THUMBNAIL_SIDE_LENGTH);
+    const canvas = document.createElement('canvas');
+    resetCanvas(canvas, size).drawImage(media, 0, 0, size.width, size.height);
+    return encodeJpeg(canvas);
+  },
+};

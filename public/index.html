@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Gesture Selfie Camera preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/index.bundle?platform=web&dev=true"></script>
+    <!--
+      Expo inserts the phone entry before the closing body tag. That tag is optional in HTML, and
+      this page omits it, so that only the preview entry loads.
+    -->

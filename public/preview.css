@@ -1,0 +1,92 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  background: #1f1e1c;
+  color-scheme: dark;
+}
+
+#root {
+  display: flex;
+  overflow: hidden;
+}
+
+/* react-native-safe-area-context reads the insets from the padding of this hidden element. */
+body > div[style*='safe-area-inset-top'] {
+  padding: 59px 0 34px !important;
+
+  @media (max-height: 699px) {
+    padding: 20px 0 0 !important;
+  }
+
+  @media (orientation: landscape) {
+    padding: 0 59px 21px !important;
+  }
+}
+
+.workbench {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 40px;
+  padding: 16px;
+  overflow: auto;
+  color: #f7f3ea;
+  font:
+    14px/20px system-ui,
+    sans-serif;
+
+  .phone {
+    display: grid;
+    place-content: center;
+  }
+
+  iframe {
+    border: 0;
+    outline: 8px solid #000;
+  }
+
+  aside {
+    width: 380px;
+  }
+
+  fieldset {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 6px;
+    margin: 0 0 10px;
+    border: 1px solid #33312e;
+    border-radius: 12px;
+  }
+
+  legend {
+    color: #aba59b;
+  }
+
+  label {
+    display: flex;
+    width: 100%;
+    justify-content: space-between;
+  }
+
+  select,
+  input[type='file'] {
+    width: 210px;
+  }
+
+  button {
+    padding: 6px 12px;
+    border: 0;
+    border-radius: 16px;
+    background: #33312e;
+    color: inherit;
+    cursor: pointer;
+  }
+
+  button:active {
+    background: #77726a;
+  }
+}

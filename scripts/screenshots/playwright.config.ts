@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { previewConfig } from '../../dev/playwrightConfig';
+import type { Device } from './PhoneDriver';
+
+const STANDARD_PHONE: Device = { width: 393, height: 852, fontScale: 1 };
+
+export default defineConfig<object, { device: Device }>({
+  ...previewConfig,
+  testMatch: '*.scenarios.ts',
+  timeout: 120_000,
+  projects: [
+    { name: 'standard', use: { device: STANDARD_PHONE } },
+    { name: 'small', use: { device: { width: 375, height: 667, fontScale: 1 } } },
+    { name: 'large-text', use: { device: { ...STANDARD_PHONE, fontScale: 2 } } },
+    {
+      name: 'landscape',
+      grep: /@landscape/,
+      use: { device: { width: 852, height: 393, fontScale: 1 } },
+    },
+  ],
+});
