@@ -2,8 +2,10 @@
 
 function createMocks() {
   const recorder = { startRecording: jest.fn(), stopRecording: jest.fn() };
+  const subscription = { remove: jest.fn() };
   return {
     recorder,
+    subscription,
     createRecorder: jest.fn().mockResolvedValue(recorder),
     capturePhotoToFile: jest.fn().mockResolvedValue({ filePath: '/tmp/new photo.jpeg' }),
     frontCamera: { position: 'front' } as object | undefined,
@@ -12,10 +14,11 @@ function createMocks() {
       configure: jest.fn(),
       start: jest.fn(),
       stop: jest.fn(),
-      addOnStartedListener: jest.fn(),
-      addOnErrorListener: jest.fn(),
-      addOnInterruptionStartedListener: jest.fn(),
-      addOnInterruptionEndedListener: jest.fn(),
+      dispose: jest.fn(),
+      addOnStartedListener: jest.fn().mockReturnValue(subscription),
+      addOnErrorListener: jest.fn().mockReturnValue(subscription),
+      addOnInterruptionStartedListener: jest.fn().mockReturnValue(subscription),
+      addOnInterruptionEndedListener: jest.fn().mockReturnValue(subscription),
     },
   };
 }

@@ -19,8 +19,8 @@ beforeEach(() => {
 });
 
 function getSessionCalls(otherMocks = {}) {
-  const { configure, start, stop } = nativeCamera.session;
-  return getCallOrder({ configure, start, stop, ...otherMocks }).join(' ');
+  const { configure, start, stop, dispose } = nativeCamera.session;
+  return getCallOrder({ configure, start, stop, dispose, ...otherMocks }).join(' ');
 }
 
 describe('outputs', () => {
@@ -88,7 +88,7 @@ describe('call order', () => {
     await unmount();
 
     expect(getSessionCalls(audioSession)).toBe(
-      'acquireInput configure start stop configure releaseInput',
+      'acquireInput configure start stop configure dispose releaseInput',
     );
     expect(getConnectedOutputs()).toEqual({});
   });
@@ -99,14 +99,26 @@ describe('call order', () => {
     expect(getSessionCalls(audioSession)).toBe('acquireInput configure releaseInput start');
   });
 
-  test('finishes the teardown of one preview before the next starts on the same session', async () => {
+  test('disposes of the session of one preview before it creates the next', async () => {
     const { setProps, unmount } = await renderNativeCamera();
 
     unmount();
     await setProps();
 
-    expect(VisionCamera.createCameraSession).toHaveBeenCalledTimes(1);
-    expect(getSessionCalls()).toBe('configure start stop configure configure start');
+    expect(getSessionCalls({ create: VisionCamera.createCameraSession })).toBe(
+      'create configure start stop configure dispose create configure start',
+    );
+  });
+
+  test('releases the listeners, the session and the audio input when the stop fails', async () => {
+    const { audioSession, unmount } = await renderNativeCamera();
+    nativeCamera.session.stop.mockRejectedValue(new Error('Cannot stop'));
+
+    await unmount();
+
+    expect(getSessionCalls({ ...audioSession, ...nativeCamera.subscription })).toMatch(
+      /stop (remove ){4}dispose releaseInput$/,
+    );
   });
 
   test('uses a new callback without restarting the session or the analysis', async () => {

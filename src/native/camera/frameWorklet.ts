@@ -26,6 +26,8 @@ declare global {
 
 /** At most one frame of each interval is analyzed. */
 const ANALYSIS_INTERVAL_MS = 1000 / 15;
+/** Keeps an error that recurs every few frames from making its banner flicker. */
+const RETRY_DELAY_MS = 3000;
 
 function getAnalysisState(models: VisionModels): AnalysisState {
   'worklet';
@@ -59,38 +61,46 @@ function toVisionFrame(frame: Frame, isIos: boolean): VisionFrame {
   };
 }
 
-/** Returns the frame output's callback. It reports at most one error, and keeps trying after it. */
+/** Returns the frame output's callback. Consecutive failures are reported once. */
 export function createFrameWorklet(
   models: VisionModels,
   { isHandDetectionEnabled, onObservation, onDetectionError }: AnalysisOptions,
 ): (frame: Frame) => void {
   const isIos = Platform.OS === 'ios';
-  // Frames are dropped while the JavaScript thread is busy, so observations never queue.
-  const isDeliveryPending = createSynchronizable(false);
-  const hasReportedError = createSynchronizable(false);
+  // Frames are dropped until the JavaScript thread has handled a result, so results never queue.
+  const isPaused = createSynchronizable(false);
+  let isFailing = false;
 
-  function deliverObservation(observation: FrameObservation): void {
-    isDeliveryPending.setBlocking(false);
+  function handleObservation(observation: FrameObservation): void {
+    isPaused.setBlocking(false);
+    isFailing = false;
     onObservation(observation);
+  }
+
+  function handleError(message: string): void {
+    setTimeout(() => isPaused.setBlocking(false), RETRY_DELAY_MS);
+    if (!isFailing) onDetectionError(message);
+    isFailing = true;
   }
 
   return (frame) => {
     'worklet';
     try {
+      if (isPaused.getBlocking()) return;
       const state = getAnalysisState(models);
       const intervalIndex = Math.floor(getTimestampMs(frame, isIos) / ANALYSIS_INTERVAL_MS);
-      if (intervalIndex === state.lastIntervalIndex || isDeliveryPending.getBlocking()) return;
+      if (intervalIndex === state.lastIntervalIndex) return;
       state.lastIntervalIndex = intervalIndex;
 
       const visionFrame = toVisionFrame(frame, isIos);
       const observation = analyzeFrame(state.context, visionFrame, { isHandDetectionEnabled });
-      isDeliveryPending.setBlocking(true);
-      scheduleOnRN(deliverObservation, observation);
+      isPaused.setBlocking(true);
+      scheduleOnRN(handleObservation, observation);
     } catch (error) {
       // The exception may have left a track or a canvas in an inconsistent state.
       globalThis.frameAnalysisState = undefined;
-      if (!hasReportedError.getBlocking()) scheduleOnRN(onDetectionError, String(error));
-      hasReportedError.setBlocking(true);
+      isPaused.setBlocking(true);
+      scheduleOnRN(handleError, String(error));
     } finally {
       // The camera stalls when it runs out of buffers.
       frame.dispose();

@@ -1,15 +1,11 @@
-import {
-  getDefaultCameraDevice,
-  VisionCamera,
-  type CameraSession,
-  type CameraSessionConnection,
-} from 'react-native-vision-camera';
+import { getDefaultCameraDevice, type CameraSessionConnection } from 'react-native-vision-camera';
 import type { MediaKind } from '../../domain/shot';
 import type { Camera, CameraStatus, Recording, RecordingOptions } from '../../services/camera';
 import type { AudioSession } from '../audio/audioSession';
 import { logError, runLogged } from '../logError';
 import { toFileUri } from '../storage/filePaths';
 import type { DeviceOrientation } from './deviceOrientation';
+import { createMonitoredSession, type MonitoredSession } from './monitoredSession';
 import { createOperationQueue } from './operationQueue';
 import { recordVideo } from './recording';
 import {
@@ -37,39 +33,20 @@ interface Attachment {
 
 const OPERATION_TIMEOUT_MS = 15_000;
 
-// iOS mutes haptics while any input is open, so photo mode needs the second flag too.
-const SESSION_CONFIGURATION = {
-  allowBackgroundAudioPlayback: true,
-  allowHapticsAndSystemSoundsPlayback: true,
-};
-
 /**
- * Every preview shares one session. On Android, tearing down a session unbinds the outputs of all
- * sessions, so a closing screen could otherwise stop the camera of the screen that replaces it.
+ * Each mounted preview gets a new session, because Android destroys a session with its activity.
+ * All sessions share one queue: on Android, closing one unbinds the outputs of every other, so a
+ * closing screen could otherwise stop the camera of the screen that replaces it.
  */
 export function createSessionController(
   audioSession: AudioSession,
   deviceOrientation: DeviceOrientation,
 ): SessionController {
   const enqueue = createOperationQueue(OPERATION_TIMEOUT_MS);
-  let session: CameraSession | null = null;
+  let session: MonitoredSession | null = null;
   let outputs: CaptureOutputs | null = null;
   let attachment: Attachment | null = null;
-  /** Null while no preview is mounted. */
-  let reporter: StatusReporter | null = null;
-
-  async function createSession(): Promise<CameraSession> {
-    const isMultiCam = false;
-    const newSession = await VisionCamera.createCameraSession(isMultiCam);
-    newSession.addOnStartedListener(() => reporter?.report('running'));
-    newSession.addOnInterruptionStartedListener(() => reporter?.report('interrupted'));
-    newSession.addOnInterruptionEndedListener(() => reporter?.report('running'));
-    newSession.addOnErrorListener((error) => {
-      logError('CameraSession', error);
-      reporter?.report('failed');
-    });
-    return newSession;
-  }
+  let latestReporter: StatusReporter | null = null;
 
   function orientOutputs(connection: CameraSessionConnection): void {
     for (const { output } of connection.outputs) {
@@ -77,34 +54,27 @@ export function createSessionController(
     }
   }
 
-  async function attachOutputs(options: SessionOptions): Promise<'started' | 'missing' | 'failed'> {
+  async function attachOutputs(options: SessionOptions, reporter: StatusReporter): Promise<void> {
     attachment = null;
-    try {
-      const device = await getDefaultCameraDevice('front');
-      if (!device) return 'missing';
-      session ??= await createSession();
-      outputs ??= createCaptureOutputs();
-      const connection = createConnection(device, outputs, options);
-      orientOutputs(connection);
+    const device = await getDefaultCameraDevice('front');
+    if (!device) return reporter.report('missing');
+    session ??= await createMonitoredSession(reporter.report);
+    outputs ??= createCaptureOutputs();
+    const connection = createConnection(device, outputs, options);
+    orientOutputs(connection);
 
-      await audioSession.acquireInput('camera');
-      await session.configure([connection], SESSION_CONFIGURATION);
-      if (!options.hasAudioInput) await audioSession.releaseInput('camera');
-      await session.start();
-      attachment = { options, outputs, connection };
-      return 'started';
-    } catch (error) {
-      logError('attachOutputs', error);
-      return 'failed';
-    }
+    await audioSession.acquireInput('camera');
+    await session.configure(connection);
+    if (!options.hasAudioInput) await audioSession.releaseInput('camera');
+    await session.start();
+    attachment = { options, outputs, connection };
   }
 
-  async function detachOutputs(): Promise<void> {
+  async function closeSession(): Promise<void> {
+    const closingSession = session;
+    session = null;
     attachment = null;
-    await runLogged('detachOutputs', async () => {
-      await session?.stop();
-      await session?.configure([]);
-    });
+    await runLogged('closeSession', () => closingSession?.close());
     await audioSession.releaseInput('camera');
     deviceOrientation.resumeUpdates();
   }
@@ -115,21 +85,20 @@ export function createSessionController(
   }
 
   function open(onStatusChange: (status: CameraStatus) => void): () => void {
-    reporter = createStatusReporter(onStatusChange);
+    const reporter = createStatusReporter(onStatusChange);
+    latestReporter = reporter;
     return () => {
-      reporter = null;
-      void enqueue(detachOutputs);
+      reporter.close();
+      void enqueue(closeSession);
     };
   }
 
   function configure(options: SessionOptions): void {
-    const requester = reporter;
-    void enqueue(async () => {
-      const result = await attachOutputs(options);
-      if (reporter !== requester) return;
-      // Android sends no start event when the camera is still open from the previous preview.
-      if (result === 'started') reporter?.reportStarted();
-      else reporter?.report(result);
+    const reporter = latestReporter;
+    if (!reporter) throw new Error('open must be called before configure');
+    enqueue(() => attachOutputs(options, reporter)).catch((error: unknown) => {
+      logError('attachOutputs', error);
+      reporter.report('failed');
     });
   }
 

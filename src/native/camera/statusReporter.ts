@@ -1,23 +1,26 @@
 import type { CameraStatus } from '../../services/camera';
 
-/** Reports the status changes of one mounted preview. */
+/** Reports the status changes of one mounted preview, until `missing`, `failed` or `close`. */
 export interface StatusReporter {
   report: (status: CameraStatus) => void;
-  /** Reports `running`, unless the session has already sent a status of its own. */
-  reportStarted: () => void;
+  close: () => void;
 }
 
 export function createStatusReporter(
   onStatusChange: (status: CameraStatus) => void,
 ): StatusReporter {
   let currentStatus: CameraStatus | null = null;
+  let isClosed = false;
 
-  function report(status: CameraStatus): void {
-    const isFinal = currentStatus === 'missing' || currentStatus === 'failed';
-    if (isFinal || status === currentStatus) return;
-    currentStatus = status;
-    onStatusChange(status);
-  }
-
-  return { report, reportStarted: () => report(currentStatus ?? 'running') };
+  return {
+    report(status) {
+      if (isClosed || status === currentStatus) return;
+      currentStatus = status;
+      isClosed = status === 'missing' || status === 'failed';
+      onStatusChange(status);
+    },
+    close() {
+      isClosed = true;
+    },
+  };
 }

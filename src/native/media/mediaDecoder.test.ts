@@ -40,7 +40,6 @@ beforeEach(() => {
   );
   createVideoPlayer.mockImplementation(() =>
     createSharedObject({
-      replaceAsync: async () => {},
       generateThumbnailsAsync: async () => [createSharedObject({ width: 1080, height: 1920 })],
     }),
   );
@@ -52,7 +51,7 @@ test('reads the size of a photo', async () => {
   expect(metadata).toEqual({ width: 3024, height: 4032, durationSec: null });
 });
 
-test("ignores the empty player's load event when it reads a video", async () => {
+test('reads a video once it has loaded with a duration', async () => {
   const metadata = decoder.readMetadata('file:///shot.mov', 'video');
 
   await emitPlayerEvent('sourceLoad', { duration: null });

@@ -5,6 +5,7 @@ import type { LifecycleState } from '../../services/device';
 import type { MediaDecoder } from '../../services/media';
 import type { ReadonlyStore } from '../../services/ReadonlyStore';
 import { decodeVideo } from './decodeVideo';
+import { retryInForeground } from './retryInForeground';
 import { withSharedObject } from './withSharedObject';
 
 /** Covers a Gallery tile on a 3x screen in either orientation. */
@@ -28,17 +29,25 @@ function saveThumbnail(source: string | VideoThumbnail): Promise<string> {
   });
 }
 
+async function readVideoMetadata(uri: string): Promise<MediaMetadata> {
+  const { durationSec, frame } = await decodeVideo(uri);
+  return withSharedObject(frame, ({ width, height }) => ({ width, height, durationSec }));
+}
+
+async function saveVideoThumbnail(uri: string): Promise<string> {
+  const { frame } = await decodeVideo(uri);
+  return withSharedObject(frame, saveThumbnail);
+}
+
 export function createMediaDecoder(lifecycle: ReadonlyStore<LifecycleState>): MediaDecoder {
   return {
-    async readMetadata(uri, kind) {
-      if (kind === 'photo') return readPhotoMetadata(uri);
-      const { durationSec, frame } = await decodeVideo(uri, lifecycle);
-      return withSharedObject(frame, ({ width, height }) => ({ width, height, durationSec }));
-    },
-    async createThumbnail(uri, kind) {
-      if (kind === 'photo') return saveThumbnail(uri);
-      const { frame } = await decodeVideo(uri, lifecycle);
-      return withSharedObject(frame, saveThumbnail);
-    },
+    readMetadata: (uri, kind) =>
+      retryInForeground(lifecycle, () =>
+        kind === 'photo' ? readPhotoMetadata(uri) : readVideoMetadata(uri),
+      ),
+    createThumbnail: (uri, kind) =>
+      retryInForeground(lifecycle, () =>
+        kind === 'photo' ? saveThumbnail(uri) : saveVideoThumbnail(uri),
+      ),
   };
 }
