@@ -18,6 +18,13 @@ export interface ShotQuery extends ShotRange {
   order?: 'newestFirst' | 'oldestFirst';
 }
 
+/** Each call rejects when the database cannot be read. */
+export interface ShotReader {
+  listShots: (query?: ShotQuery) => Promise<Shot[]>;
+  countShots: (range: ShotRange) => Promise<number>;
+  findShot: (shotId: string) => Promise<Shot | null>;
+}
+
 const SQLITE_NO_LIMIT = -1;
 
 function buildWhereClause({ trigger, olderThan, newerThan }: ShotRange): [string, SqlValue[]] {
@@ -72,6 +79,14 @@ export async function findShot(database: SqlDatabase, shotId: string): Promise<S
   return shot ?? null;
 }
 
+export function createShotReader(database: SqlDatabase): ShotReader {
+  return {
+    listShots: (query) => listShots(database, query),
+    countShots: (range) => countShots(database, range),
+    findShot: (shotId) => findShot(database, shotId),
+  };
+}
+
 /** Oldest first. */
 export async function listUnexportedShotIds(
   database: SqlDatabase,
@@ -85,7 +100,10 @@ export async function listUnexportedShotIds(
 }
 
 /** The same statement removes the shot's row from `pendingShots`. */
-export async function insertShot(database: SqlDatabase, shot: Shot): Promise<void> {
+export async function insertShot(
+  database: Pick<SqlDatabase, 'runAsync'>,
+  shot: Shot,
+): Promise<void> {
   await database.runAsync(
     `INSERT INTO shots (
        id, assetId, kind, trigger, countdownSec, durationSec, width, height, createdAt, fileName,

@@ -1,5 +1,4 @@
 import { Mutex } from 'async-mutex';
-import pTimeout from 'p-timeout';
 import {
   deletePendingShot,
   insertPendingShot,
@@ -14,9 +13,6 @@ import type {
   Shot,
 } from '../../domain/shot';
 import type { PendingRecording, SaveResult, ShotDependencies } from './types';
-
-/** Saves run one at a time, so a decoder call that never settles would block all later ones. */
-export const DECODER_TIMEOUT_MS = 15_000;
 
 export interface ShotSaver {
   /** Takes ownership of the file at `temporaryUri`. Never rejects. */
@@ -39,7 +35,8 @@ export async function createShotSaver(
   onSaved: (shot: Shot) => void,
 ): Promise<ShotSaver> {
   const { camera, clock, fileStorage, mediaDecoder, system } = services;
-  const saveMutex = new Mutex();
+  // A late recording and recovery can complete the same shot. A new photo waits for neither.
+  const retryMutex = new Mutex();
   // Read once, before any capture, so recovery never touches a recording in progress.
   const recoveryQueue = await listPendingShots(database);
 
@@ -59,8 +56,7 @@ export async function createShotSaver(
 
   async function readMetadata({ fileName, kind }: PendingShot): Promise<MediaMetadata | null> {
     try {
-      const metadata = mediaDecoder.readMetadata(fileStorage.getUri(fileName), kind);
-      return await pTimeout(metadata, { milliseconds: DECODER_TIMEOUT_MS });
+      return await mediaDecoder.readMetadata(fileStorage.getUri(fileName), kind);
     } catch (error) {
       system.logError('readMetadata', error);
       return null;
@@ -72,10 +68,8 @@ export async function createShotSaver(
     try {
       // An interrupted save may have stored one already.
       await fileStorage.deleteFile(fileStorage.getUri(thumbnailFileName));
-      const temporaryUri = await pTimeout(
-        mediaDecoder.createThumbnail(fileStorage.getUri(pending.fileName), pending.kind),
-        { milliseconds: DECODER_TIMEOUT_MS },
-      );
+      const mediaUri = fileStorage.getUri(pending.fileName);
+      const temporaryUri = await mediaDecoder.createThumbnail(mediaUri, pending.kind);
       await fileStorage.moveFile(temporaryUri, thumbnailFileName);
       return thumbnailFileName;
     } catch (error) {
@@ -96,30 +90,28 @@ export async function createShotSaver(
     return { status: 'failed' };
   }
 
-  function completeShot(
+  async function completeShot(
     pending: PendingShot,
     handleUndecodable: (pending: PendingShot) => Promise<SaveResult>,
   ): Promise<SaveResult> {
-    return saveMutex.runExclusive<SaveResult>(async () => {
-      try {
-        const savedShot = await findShot(database, pending.id);
-        if (savedShot) return { status: 'saved', shot: savedShot };
+    try {
+      const savedShot = await findShot(database, pending.id);
+      if (savedShot) return { status: 'saved', shot: savedShot };
 
-        const sizeBytes = await fileStorage.getFileSizeBytes(pending.fileName);
-        if (sizeBytes === null) return await discardShot(pending);
-        const metadata = await readMetadata(pending);
-        if (!metadata) return await handleUndecodable(pending);
+      const sizeBytes = await fileStorage.getFileSizeBytes(pending.fileName);
+      if (sizeBytes === null) return await discardShot(pending);
+      const metadata = await readMetadata(pending);
+      if (!metadata) return await handleUndecodable(pending);
 
-        const thumbnailFileName = await storeThumbnail(pending);
-        const shot: Shot = { ...pending, ...metadata, assetId: null, thumbnailFileName };
-        await insertShot(database, shot);
-        onSaved(shot);
-        return { status: 'saved', shot };
-      } catch (error) {
-        system.logError('completeShot', error);
-        return deferShot(pending);
-      }
-    });
+      const thumbnailFileName = await storeThumbnail(pending);
+      const shot: Shot = { ...pending, ...metadata, assetId: null, thumbnailFileName };
+      await insertShot(database, shot);
+      onSaved(shot);
+      return { status: 'saved', shot };
+    } catch (error) {
+      system.logError('completeShot', error);
+      return deferShot(pending);
+    }
   }
 
   async function savePhoto(temporaryUri: string, details: CaptureDetails): Promise<SaveResult> {
@@ -141,9 +133,11 @@ export async function createShotSaver(
     beginRecording: (details) => beginShot('video', details),
     // Decoding can fail for a valid file, for example while the app is being suspended. A file is
     // therefore discarded only when recovery cannot decode it either.
-    saveRecording: (pending) => completeShot(pending, deferShot),
+    saveRecording: (pending) => retryMutex.runExclusive(() => completeShot(pending, deferShot)),
     async recoverShots() {
-      for (const pending of recoveryQueue.splice(0)) await completeShot(pending, discardShot);
+      for (const pending of recoveryQueue.splice(0)) {
+        await retryMutex.runExclusive(() => completeShot(pending, discardShot));
+      }
     },
   };
 }

@@ -1,12 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import {
-  countShots,
-  findShot,
-  listShots,
-  type ShotQuery,
-  type ShotRange,
-} from '../../database/shotRepository';
+import { createShotReader, type ShotReader } from '../../database/shotRepository';
 import type { Shot } from '../../domain/shot';
 import type { ReadonlyStore } from '../../services/ReadonlyStore';
 import { addForegroundListener } from '../addForegroundListener';
@@ -20,13 +14,6 @@ interface ShotState {
   exportIssue: ExportIssue | null;
   /** Increases when shots are saved, exported or deleted, so that screens query them again. */
   revision: number;
-}
-
-/** Each call rejects when the database cannot be read. */
-export interface ShotReader {
-  listShots: (query?: ShotQuery) => Promise<Shot[]>;
-  countShots: (range: ShotRange) => Promise<number>;
-  findShot: (shotId: string) => Promise<Shot | null>;
 }
 
 export interface ShotStore extends ShotReader, Omit<ShotSaver, 'recoverShots'> {
@@ -47,6 +34,7 @@ export async function createShotStore(dependencies: ShotDependencies): Promise<S
     exportIssue: null,
     revision: 0,
   }));
+  const reader = createShotReader(database);
   const libraryMutex = new Mutex();
 
   function publishChange(changes: Partial<ShotState>): void {
@@ -54,7 +42,7 @@ export async function createShotStore(dependencies: ShotDependencies): Promise<S
   }
 
   async function reloadLatestShot(): Promise<void> {
-    const [latestShot = null] = await listShots(database, { limit: 1 }).catch((error: unknown) => {
+    const [latestShot = null] = await reader.listShots({ limit: 1 }).catch((error: unknown) => {
       system.logError('reloadLatestShot', error);
       return [];
     });
@@ -95,9 +83,7 @@ export async function createShotStore(dependencies: ShotDependencies): Promise<S
   return {
     state,
     ...saver,
-    listShots: (query) => listShots(database, query),
-    countShots: (range) => countShots(database, range),
-    findShot: (shotId) => findShot(database, shotId),
+    ...reader,
     retryExports: exporter.exportShots,
     async deleteShots(shotIds) {
       const result = await libraryMutex.runExclusive(() =>

@@ -1,7 +1,6 @@
-import type { ShotCursor } from '../../../database/shotRepository';
+import type { ShotCursor, ShotReader } from '../../../database/shotRepository';
 import type { Trigger } from '../../../domain/gestures';
 import type { Shot } from '../../../domain/shot';
-import type { ShotReader } from '../../../state/shots/createShotStore';
 
 /** One more than the pager shows, so that the next swipe does not wait for a query. */
 const NEIGHBOR_COUNT = 2;

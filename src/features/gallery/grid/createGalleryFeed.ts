@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
+import type { ShotReader } from '../../../database/shotRepository';
 import type { Trigger } from '../../../domain/gestures';
 import type { Shot } from '../../../domain/shot';
 import type { System } from '../../../services/device';
 import type { ReadonlyStore } from '../../../services/ReadonlyStore';
-import type { ShotReader } from '../../../state/shots/createShotStore';
 import { getDayRange } from './gridRows';
 
 export const PAGE_SIZE = 60;
