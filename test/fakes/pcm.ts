@@ -1,5 +1,5 @@
 const ROOM_NOISE_AMPLITUDE = 0.002;
-const CLAP = { durationMs: 400, onsetMs: 100, decayMs: 10, amplitude: 0.9 };
+const CLAP = { durationMs: 400, onsetMs: 150, decayMs: 10, amplitude: 0.9 };
 const CLAP_BAND = { lowHz: 700, highHz: 3800, partialCount: 48 };
 const WHISTLE = { frequencyHz: 1800, amplitude: 0.2 };
 
