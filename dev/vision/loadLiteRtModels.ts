@@ -7,6 +7,8 @@ import {
   type VisionModels,
 } from '../../src/detection/vision/models';
 
+const TYPED_ARRAYS = { float32: Float32Array, int32: Int32Array, uint8: Uint8Array };
+
 type TensorBuffer = Tensor['liteRtTensorBuffer'];
 
 /**
@@ -28,10 +30,7 @@ function createVisionModel(model: CompiledModel): VisionModel {
     runSync(inputs) {
       const inputTensors = model.getInputDetails().map(({ dtype, shape, index }) => {
         const input = getElement(inputs, index);
-        return new Tensor(
-          dtype === 'uint8' ? new Uint8Array(input) : new Float32Array(input),
-          shape,
-        );
+        return new Tensor(new TYPED_ARRAYS[dtype](input), shape);
       });
       try {
         const inputBuffers = inputTensors.map((tensor) => tensor.liteRtTensorBuffer);

@@ -1,6 +1,7 @@
 'worklet';
 
 import { computeDirection, computeDistance, computeMean, getElement, type Point } from '../math';
+import { computeSamplingInputs } from './featureSampling';
 import { getTensor } from './frameAnalysis';
 import type { VisionModel } from './models';
 import { computeBounds, readLandmark, type Region } from './region';
@@ -33,53 +34,25 @@ const LID_PAIRS = [
 ];
 
 const EYE_REGION_SCALE = 1.5;
-const FEATURE_MAP = { size: 48, channelCount: 32, cropPixelsPerCell: 4 };
-const INPUT_GRID_SIZE = 16;
 
 /** One value for the eye on the image's left, and one for the eye on its right. */
 export type EyePair = [number, number];
-
-/** Resamples `region` of the face model's feature map, by nearest neighbor. */
-function sampleFeatures(features: Float32Array, region: Region): ArrayBuffer {
-  const { size, channelCount, cropPixelsPerCell } = FEATURE_MAP;
-  const input = new Float32Array(INPUT_GRID_SIZE * INPUT_GRID_SIZE * channelCount);
-  const cosine = Math.cos(region.angleRadians);
-  const sine = Math.sin(region.angleRadians);
-
-  for (let row = 0; row < INPUT_GRID_SIZE; row++) {
-    const offsetY = ((row + 0.5) / INPUT_GRID_SIZE - 0.5) * region.height;
-    for (let column = 0; column < INPUT_GRID_SIZE; column++) {
-      const offsetX = ((column + 0.5) / INPUT_GRID_SIZE - 0.5) * region.width;
-      const cellX = Math.floor((region.x + offsetX * cosine - offsetY * sine) / cropPixelsPerCell);
-      const cellY = Math.floor((region.y + offsetX * sine + offsetY * cosine) / cropPixelsPerCell);
-      if (cellX < 0 || cellX >= size || cellY < 0 || cellY >= size) continue;
-
-      const start = (cellY * size + cellX) * channelCount;
-      const inputOffset = (row * INPUT_GRID_SIZE + column) * channelCount;
-      input.set(features.subarray(start, start + channelCount), inputOffset);
-    }
-  }
-  return input.buffer;
-}
 
 function computeEyeAspectRatio(contour: Float32Array, region: Region): number {
   const readPoint = (index: number): Point => ({
     x: getElement(contour, 2 * index) * region.width,
     y: getElement(contour, 2 * index + 1) * region.height,
   });
-  const lidDistances = LID_PAIRS.map(({ lower, upper }) =>
-    computeDistance(readPoint(lower), readPoint(upper)),
-  );
-  return (
-    computeMean(lidDistances) / computeDistance(readPoint(OUTER_CORNER), readPoint(INNER_CORNER))
-  );
+  // The region is level with the eye. Sideways offsets between the lids' points are not opening.
+  const lidGaps = LID_PAIRS.map(({ lower, upper }) => readPoint(lower).y - readPoint(upper).y);
+  return computeMean(lidGaps) / computeDistance(readPoint(OUTER_CORNER), readPoint(INNER_CORNER));
 }
 
 /** Returns each eye's lid distance over its width, from the face model's `mesh` and `features`. */
 export function measureEyeAspectRatios(
   eyeModel: VisionModel,
   mesh: Float32Array,
-  features: Float32Array,
+  features: ArrayBuffer,
 ): EyePair {
   const regions = EYES.map(({ landmarks, leftCorner, rightCorner }) => {
     const bounds = computeBounds(
@@ -92,7 +65,7 @@ export function measureEyeAspectRatios(
       height: bounds.height * EYE_REGION_SCALE,
     };
   });
-  const outputs = eyeModel.runSync(regions.map((region) => sampleFeatures(features, region)));
+  const outputs = eyeModel.runSync([features, ...regions.flatMap(computeSamplingInputs)]);
   return [
     computeEyeAspectRatio(getTensor(outputs, 0), getElement(regions, 0)),
     computeEyeAspectRatio(getTensor(outputs, 1), getElement(regions, 1)),

@@ -72,6 +72,6 @@ export function measureFace(analysis: FrameAnalysis, region: Region): FaceMeasur
     widthPixels: computeDistance3D(leftCheek, rightCheek),
     pitchDegrees: convertToDegrees(Math.atan2(normal.y, Math.hypot(normal.x, normal.z))),
     yawDegrees: convertToDegrees(Math.atan2(-normal.x, normal.z)),
-    eyeAspectRatios: measureEyeAspectRatios(models.eyeLandmarks, mesh, getTensor(outputs, 2)),
+    eyeAspectRatios: measureEyeAspectRatios(models.eyeLandmarks, mesh, getElement(outputs, 2)),
   };
 }
