@@ -49,7 +49,6 @@ module.exports = {
       testMatch: ['**/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/support/setupApp.ts'],
       transform: { '\\.mjs$': babelTransform },
     },
   ],

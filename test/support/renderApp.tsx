@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import initSqlJs from 'sql.js';
 import { App } from '../../src/App';
+import { listShots } from '../../src/database/shotRepository';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { seedServices, type Seed } from '../fakes/seedServices';
 
@@ -14,16 +15,24 @@ export const LANDSCAPE_WINDOW = {
 };
 
 const TRANSITION_DURATION_MS = 400;
+const ANIMATION_FRAME_MS = 25;
 
 /** Advances the fake timers, and applies the promises and renders that result. */
 export async function advanceTimers(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
-/** Starts the fake timers and returns the services of a phone in the state `seed`. */
+/**
+ * Returns the services of a phone in the state `seed`, and starts the fake timers. Leave them on:
+ * passing a fake handle to Node's `clearImmediate`, as an unmount would, stalls the event loop.
+ */
 export async function createSeededServices(seed: Seed = {}) {
   const services = createFakeServices(await initSqlJs());
   jest.useFakeTimers({ now: new Date(2027, 0, 9, 9, 41) });
+  // Under Jest, the worklets library runs animations at 1,000 frames a second.
+  jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((callback) => Number(setTimeout(() => callback(performance.now()), ANIMATION_FRAME_MS)));
   await seedServices(services, seed);
   return services;
 }
@@ -64,4 +73,9 @@ export async function setLifecycle(
 ) {
   await act(async () => services.lifecycle.setState(state));
   await advanceTimers(0);
+}
+
+/** Resolves to the shots in the database, newest first. */
+export function listStoredShots(services: FakeServices) {
+  return listShots(services.database.connection);
 }

@@ -1,3 +1,0 @@
-afterEach(() => {
-  jest.useRealTimers();
-});
