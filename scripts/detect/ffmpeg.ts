@@ -40,3 +40,16 @@ export async function* streamToolOutput(
 export function runTool(tool: Tool, toolArguments: string[]): Promise<string> {
   return text(streamToolOutput(tool, toolArguments));
 }
+
+/** Writes the output of `filterGraph` to `outputPath`, and returns that path. */
+export async function renderFile(
+  inputPaths: string[],
+  filterGraph: string,
+  outputPath: string,
+): Promise<string> {
+  await runTool('ffmpeg', [
+    ...inputPaths.flatMap(getInputArguments),
+    ...['-filter_complex', filterGraph, '-q:v', '2', '-y', `file:${outputPath}`],
+  ]);
+  return outputPath;
+}

@@ -49,6 +49,12 @@ export function computeVector(from: Point3D, to: Point3D): Point3D {
   return { x: to.x - from.x, y: to.y - from.y, z: to.z - from.z };
 }
 
+/** Returns the signed length of `vector` along `axis`. */
+export function computeProjection(vector: Point3D, axis: Point3D): number {
+  const dotProduct = vector.x * axis.x + vector.y * axis.y + vector.z * axis.z;
+  return dotProduct / Math.hypot(axis.x, axis.y, axis.z);
+}
+
 /** Returns the cross product of two vectors, scaled to unit length. */
 export function computeUnitNormal(first: Point3D, second: Point3D): Point3D {
   const x = first.y * second.z - first.z * second.y;

@@ -37,13 +37,6 @@ export interface FrameObservation {
   hands: HandObservation[];
 }
 
-/** Eye landmarks degrade on narrower faces. */
-export const MIN_BLINK_FACE_WIDTH_PIXELS = 30;
-
-export function isWithinBlinkRange(face: FaceObservation, frameSize: Size): boolean {
-  return face.box.width * frameSize.width >= MIN_BLINK_FACE_WIDTH_PIXELS;
-}
-
 export function hasClosedEyes(face: FaceObservation): boolean {
   return (
     face.eyeOpenProbabilities?.every((probability) => probability < EYE_CLOSED_PROBABILITY) ?? false

@@ -2,6 +2,7 @@ import type { DetectionEvent, GestureReading } from '../../domain/detection';
 import { hasClosedEyes, type FaceObservation } from '../../domain/observation';
 import { getConfidenceThreshold, getHoldDurationMs } from '../../domain/sensitivity';
 import { extendHold, type Hold } from '../hold';
+import { computeQuantile } from '../math';
 import { selectReading } from '../results';
 import type { FrameDetector } from './frameClock';
 import { createTrackStates } from './trackStates';
@@ -14,10 +15,16 @@ const EYE_OPEN_PROBABILITY = 0.5;
 const MAX_YAW_DEGREES = 35;
 /** Seen from further above, the upper lids cover open eyes. */
 const MIN_PITCH_DEGREES = -25;
+/** A downward look lowers the lids as a blink does, but the head follows it. */
+const MAX_PITCH_DROP_DEGREES = 8;
+/** About 2 s of frames. */
+const PITCH_HISTORY_LENGTH = 30;
 
 interface BlinkState {
-  /** When both eyes were last open. Null until then, so a closure of unknown start never fires. */
-  openAtMs: number | null;
+  /** When both eyes were last open. A closure whose start was not seen never fires. */
+  openAtMs: number;
+  /** The head's pitch in the latest frames with open eyes. */
+  openPitchesDegrees: number[];
   hold: Hold | null;
 }
 
@@ -25,9 +32,21 @@ function isFacingCamera(face: FaceObservation): boolean {
   return Math.abs(face.yawDegrees) <= MAX_YAW_DEGREES && face.pitchDegrees >= MIN_PITCH_DEGREES;
 }
 
+function canBeBlink(state: BlinkState, face: FaceObservation, timeMs: number): boolean {
+  return (
+    timeMs - state.openAtMs <= MAX_CLOSURE_MS &&
+    isFacingCamera(face) &&
+    computeQuantile(state.openPitchesDegrees, 0.5) - face.pitchDegrees <= MAX_PITCH_DROP_DEGREES
+  );
+}
+
 /** Fires when both eyes of one face reopen after staying closed for the hold time. */
 export function createBlinkDetector(): FrameDetector {
-  const states = createTrackStates<BlinkState>(() => ({ openAtMs: null, hold: null }));
+  const states = createTrackStates<BlinkState>(() => ({
+    openAtMs: -Infinity,
+    openPitchesDegrees: [],
+    hold: null,
+  }));
 
   return (observation, time, sensitivity) => {
     const events: DetectionEvent[] = [];
@@ -40,23 +59,23 @@ export function createBlinkDetector(): FrameDetector {
 
       const state = states.getState(trackId);
       const confidence = isFacingCamera(face) ? 1 - Math.max(...eyeOpenProbabilities) : 0;
-      const isClosed = hasClosedEyes(face) && confidence >= getConfidenceThreshold(sensitivity);
       const completedHold =
         state.hold && state.hold.durationMs >= getHoldDurationMs(sensitivity) ? state.hold : null;
 
-      if (!isFacingCamera(face)) {
-        state.openAtMs = null;
-        state.hold = null;
-      } else if (Math.min(...eyeOpenProbabilities) >= EYE_OPEN_PROBABILITY) {
+      if (Math.min(...eyeOpenProbabilities) >= EYE_OPEN_PROBABILITY) {
         if (completedHold) {
           const at = observation.timestampMs;
           events.push({ gesture: 'blink', confidence: completedHold.confidence, at });
         }
         state.openAtMs = time.streamMs;
+        state.openPitchesDegrees.push(face.pitchDegrees);
+        if (state.openPitchesDegrees.length > PITCH_HISTORY_LENGTH)
+          state.openPitchesDegrees.shift();
         state.hold = null;
-      } else if (state.openAtMs === null || time.streamMs - state.openAtMs > MAX_CLOSURE_MS) {
+      } else if (!canBeBlink(state, face, time.streamMs)) {
+        state.openAtMs = -Infinity;
         state.hold = null;
-      } else if (isClosed) {
+      } else if (hasClosedEyes(face) && confidence >= getConfidenceThreshold(sensitivity)) {
         state.hold = extendHold(state.hold, time.streamMs, confidence);
       } else {
         // Reopening eyes pass through half-open, which must not cancel a completed hold.

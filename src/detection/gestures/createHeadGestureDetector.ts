@@ -1,12 +1,18 @@
 import type { DetectionEvent, GestureReading } from '../../domain/detection';
-import { getConfidenceThreshold } from '../../domain/sensitivity';
+import { computeMean } from '../math';
+import { computeMovementScore, getMovementThreshold } from '../movementScore';
 import { selectReading } from '../results';
-import { computeScore, LIMIT_SCORE } from '../score';
 import type { FrameDetector } from './frameClock';
 import { measureReversalAmplitude, REVERSAL_WINDOW_MS, type AngleSample } from './reversals';
 import { createTrackStates } from './trackStates';
 
 const AMPLITUDE_DEGREES = { limit: 10, ideal: 20 };
+/** The measured angles of a still head vary by less. */
+const JITTER_DEGREES = 2;
+/** The pose of a face in profile jumps by more than the amplitude limit. */
+const MAX_MEAN_ANGLE_DEGREES = 35;
+/** A gesture's first swing is half of its range. The wind-up to a single turn or dip is less. */
+const MIN_SWING_FRACTION = 1 / 3;
 /** The reversal window, plus the swings into the first reversal and out of the second. */
 const HISTORY_MS = REVERSAL_WINDOW_MS + 400;
 /** A head that stays within the amplitude limit for this long has ended its gesture. */
@@ -27,14 +33,16 @@ function computeRange(values: number[]): number {
 }
 
 function scoreMovement(samples: PoseSample[]): number {
+  const rangeDegrees = computeRange(samples.map((sample) => sample.degrees));
   // A head that moves further on the other axis is making the other gesture, or looking around.
-  const crossAxisRange = computeRange(samples.map((sample) => sample.crossAxisDegrees));
-  if (crossAxisRange >= computeRange(samples.map((sample) => sample.degrees))) return 0;
+  const crossAxisRangeDegrees = computeRange(samples.map((sample) => sample.crossAxisDegrees));
+  if (rangeDegrees <= Math.max(crossAxisRangeDegrees, JITTER_DEGREES)) return 0;
+  if (Math.abs(computeMean(samples.map((sample) => sample.degrees))) > MAX_MEAN_ANGLE_DEGREES)
+    return 0;
 
   const amplitudeDegrees = measureReversalAmplitude(samples);
-  return amplitudeDegrees < AMPLITUDE_DEGREES.limit
-    ? (LIMIT_SCORE * amplitudeDegrees) / AMPLITUDE_DEGREES.limit
-    : computeScore(amplitudeDegrees, AMPLITUDE_DEGREES);
+  if (amplitudeDegrees < MIN_SWING_FRACTION * rangeDegrees) return 0;
+  return computeMovementScore(amplitudeDegrees, AMPLITUDE_DEGREES);
 }
 
 /** Fires once when one face's pitch (nod) or yaw (head shake) reverses twice. */
@@ -44,7 +52,6 @@ export function createHeadGestureDetector(gesture: 'nod' | 'headShake'): FrameDe
   return (observation, time, sensitivity) => {
     const events: DetectionEvent[] = [];
     const readings: GestureReading[] = [];
-    const threshold = Math.max(getConfidenceThreshold(sensitivity), LIMIT_SCORE);
     states.startFrame(time);
 
     for (const { trackId, pitchDegrees, yawDegrees } of observation.faces) {
@@ -61,7 +68,7 @@ export function createHeadGestureDetector(gesture: 'nod' | 'headShake'): FrameDe
       if (state.hasFired) {
         const rangeDegrees = computeRange(state.samples.map((sample) => sample.degrees));
         state.hasFired = rangeDegrees >= AMPLITUDE_DEGREES.limit;
-      } else if (confidence >= threshold) {
+      } else if (confidence >= getMovementThreshold(sensitivity)) {
         events.push({ gesture, confidence, at: observation.timestampMs });
         state.hasFired = true;
       }

@@ -7,7 +7,7 @@ const RELEASE_DURATION_MS = 300;
 /** The hand search finds a lost hand again within this time. */
 const LOST_TRACK_TIMEOUT_MS = 1000;
 /** After a camera restart, exposure must settle and the face search must finish first. */
-const RESTART_TIMEOUT_MS = 2000;
+const RESTART_TIMEOUT_MS = 3000;
 
 export interface HandScore {
   trackId: number;

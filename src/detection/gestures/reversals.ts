@@ -1,5 +1,7 @@
 /** Both reversals of a nod or head shake occur within this time. */
 export const REVERSAL_WINDOW_MS = 1200;
+/** A head cannot swing faster. Landmarks can, when something passes in front of the face. */
+const MIN_SWING_MS = 100;
 
 export interface AngleSample {
   timeMs: number;
@@ -19,6 +21,7 @@ function measureRiseFallRise(samples: AngleSample[]): number {
 
     for (const trough of samples.slice(peakIndex + 1)) {
       if (trough.timeMs - peak.timeMs > REVERSAL_WINDOW_MS) break;
+      if (trough.timeMs - peak.timeMs < MIN_SWING_MS) continue;
       const swingDegrees = Math.min(peak.degrees, finalDegrees) - trough.degrees;
       amplitudeDegrees = Math.max(amplitudeDegrees, Math.min(riseDegrees, swingDegrees));
     }

@@ -1,47 +1,51 @@
 'worklet';
 
-import type { HandObservation } from '../../domain/observation';
-import { computeDistance3D, convertToDegrees, getElement } from '../math';
 import { computeScore } from '../score';
+import { measureHandGeometry, type HandShape } from './handGeometry';
 
-type HandShape = Pick<HandObservation, 'landmarks' | 'rightHandProbability'>;
+// `HandGeometry` gives the units.
+const OPEN_PALM = {
+  /** Relaxed fingers curve a little. */
+  fingerExtension: { limit: 1.17, ideal: 1.27 },
+  /** A hand that hangs, or rests on a hip or a shoulder, points down or sideways. */
+  fingerTiltDegrees: { limit: 50, ideal: 25 },
+  /** Within 60°. A hand on a chest, a cheek or a shoulder shows its back or its edge. */
+  palmFacing: { limit: 0.5, ideal: 0.85 },
+  /** Counting to four folds the thumb over the palm. */
+  thumbSpread: { limit: 0, ideal: 0.15 },
+  /** In an OK sign, the thumb touches the index finger. */
+  pinchGap: { limit: 0.4, ideal: 0.55 },
+};
 
-const WRIST = 0;
-const THUMB_KNUCKLE = 2;
-const THUMB_TIP = 4;
-const MIDDLE_FINGER_TIP = 12;
-const FINGER_KNUCKLES = [5, 9, 13, 17];
-const TIP_OFFSET = 3;
+const THUMBS_UP = {
+  /** High, because a fist seen from behind hides its fingertips, which the model then guesses. */
+  fingerExtension: { limit: 1.18, ideal: 1 },
+  thumbTiltDegrees: { limit: 50, ideal: 30 },
+  /** A thumb that rests on a fist or holds an object stays level with the fingers. */
+  thumbHeight: { limit: 0.33, ideal: 0.5 },
+  /** The fist is on its side, with the index finger on top. */
+  knuckleTiltDegrees: { limit: 55, ideal: 35 },
+};
 
-const EXTENDED_REACH = { limit: 1.5, ideal: 1.7 };
-const CURLED_REACH = { limit: 1.3, ideal: 1.1 };
-const TILT_DEGREES = { limit: 45, ideal: 25 };
-
-function measureReaches({ landmarks }: HandShape): number[] {
-  const wrist = getElement(landmarks, WRIST);
-  return FINGER_KNUCKLES.map(
-    (knuckle) =>
-      computeDistance3D(wrist, getElement(landmarks, knuckle + TIP_OFFSET)) /
-      computeDistance3D(wrist, getElement(landmarks, knuckle)),
-  );
-}
-
-function measureTilt({ landmarks }: HandShape, fromIndex: number, toIndex: number): number {
-  const from = getElement(landmarks, fromIndex);
-  const to = getElement(landmarks, toIndex);
-  return Math.abs(convertToDegrees(Math.atan2(to.x - from.x, from.y - to.y)));
-}
-
+/** Returns the confidence, from 0 to 1, that `hand` is raised and open toward the camera. */
 export function scoreOpenPalm(hand: HandShape): number {
+  const geometry = measureHandGeometry(hand);
   return Math.min(
-    computeScore(Math.min(...measureReaches(hand)), EXTENDED_REACH),
-    computeScore(measureTilt(hand, WRIST, MIDDLE_FINGER_TIP), TILT_DEGREES),
+    computeScore(Math.min(...geometry.fingerExtensions), OPEN_PALM.fingerExtension),
+    computeScore(geometry.fingerTiltDegrees, OPEN_PALM.fingerTiltDegrees),
+    computeScore(geometry.palmFacing, OPEN_PALM.palmFacing),
+    computeScore(geometry.thumbSpread, OPEN_PALM.thumbSpread),
+    computeScore(geometry.pinchGap, OPEN_PALM.pinchGap),
   );
 }
 
+/** Returns the confidence, from 0 to 1, that `hand` is a fist with its thumb raised. */
 export function scoreThumbsUp(hand: HandShape): number {
+  const geometry = measureHandGeometry(hand);
   return Math.min(
-    computeScore(Math.max(...measureReaches(hand)), CURLED_REACH),
-    computeScore(measureTilt(hand, THUMB_KNUCKLE, THUMB_TIP), TILT_DEGREES),
+    computeScore(Math.max(...geometry.fingerExtensions), THUMBS_UP.fingerExtension),
+    computeScore(geometry.thumbTiltDegrees, THUMBS_UP.thumbTiltDegrees),
+    computeScore(geometry.thumbHeight, THUMBS_UP.thumbHeight),
+    computeScore(geometry.knuckleTiltDegrees, THUMBS_UP.knuckleTiltDegrees),
   );
 }

@@ -3,20 +3,25 @@
 import { EYE_CLOSED_PROBABILITY } from '../../domain/observation';
 import { clamp, computeQuantile } from '../math';
 
+/** 6 s at 15 frames a second, which is twice the longest blink. */
 const HISTORY_LENGTH = 90;
-const OPEN_ASPECT_RATIO = { minimum: 0.2, maximum: 0.36 };
-const CLOSED_FRACTION = 0.5;
-const OPEN_FRACTION = 0.85;
+/** Above the blinks and smiles in the history, and below its moments of surprise. */
+const BASELINE_QUANTILE = 0.8;
+/** The aspect ratios of open eyes, from narrow to wide. */
+const BASELINE_RANGE = { minimum: 0.2, maximum: 0.32 };
 
-/** Adds `aspectRatio` to one eye's `history` and returns the probability that the eye is open. */
+// Fractions of the baseline.
+/** A closed eye measures up to this when it is distant and blurred. A squint measures more. */
+const CLOSED_FRACTION = 0.35;
+const OPEN_FRACTION = 0.9;
+
+/** Adds `aspectRatio` to one eye's `history`, and returns the probability that the eye is open. */
 export function updateEyeOpenness(history: number[], aspectRatio: number): number {
   history.push(aspectRatio);
   if (history.length > HISTORY_LENGTH) history.shift();
-  const baseline = clamp(
-    computeQuantile(history, 0.75),
-    OPEN_ASPECT_RATIO.minimum,
-    OPEN_ASPECT_RATIO.maximum,
-  );
+
+  const { minimum, maximum } = BASELINE_RANGE;
+  const baseline = clamp(computeQuantile(history, BASELINE_QUANTILE), minimum, maximum);
   const progress = (aspectRatio / baseline - CLOSED_FRACTION) / (OPEN_FRACTION - CLOSED_FRACTION);
   return clamp(EYE_CLOSED_PROBABILITY + (1 - EYE_CLOSED_PROBABILITY) * progress, 0, 1);
 }

@@ -1,6 +1,6 @@
 'worklet';
 
-import { MIN_BLINK_FACE_WIDTH_PIXELS, type FaceObservation } from '../../domain/observation';
+import type { FaceObservation } from '../../domain/observation';
 import { computeDistance, type Point } from '../math';
 import {
   decodeDetections,
@@ -23,6 +23,9 @@ const FACE_DETECTOR: DetectorLayout = {
 };
 /** A masked or turned face can fail the landmark model. At this score it still locates a person. */
 const MIN_UNCONFIRMED_SCORE = 0.5;
+
+/** Eye landmarks degrade on narrower faces. */
+const MIN_BLINK_FACE_WIDTH_PIXELS = 30;
 
 const MAX_MEASURED_FACES_PER_FRAME = 6;
 /** With more tracks, a face would miss two frames in a row, which resets its gestures. */

@@ -1,20 +1,18 @@
 'worklet';
 
 import type { Point3D } from '../../domain/geometry';
+import { HAND_LANDMARK_COUNT, MIDDLE_FINGER, WRIST } from '../handPose/landmarkIndices';
 import { computeDirection, getElement } from '../math';
 import { getTensor, type FrameAnalysis } from './frameAnalysis';
 import { computeBounds, expandToSquare, projectToFrame, readLandmark, type Region } from './region';
 
 const INPUT_SIZE = 224;
-const LANDMARK_COUNT = 21;
 const MIN_PRESENCE = 0.5;
-const WRIST = 0;
-const MIDDLE_FINGER_KNUCKLE = 9;
 
-/** The crop that the model was trained on. It leaves out the fingertips, which move the most. */
+/** Derives the next crop from the palm and the first joints, which move less than fingertips. */
 const TRACKING_REGION = {
   landmarks: [0, 1, 2, 3, 5, 6, 9, 10, 13, 14, 17, 18],
-  scale: 2,
+  scale: 2.1,
   shift: 0.1,
 };
 
@@ -32,12 +30,12 @@ export function measureHand(analysis: FrameAnalysis, region: Region): HandMeasur
   if (getElement(getTensor(outputs, 1), 0) < MIN_PRESENCE) return null;
 
   const tensor = getTensor(outputs, 0);
-  const landmarks = Array.from({ length: LANDMARK_COUNT }, (_, index) =>
+  const landmarks = Array.from({ length: HAND_LANDMARK_COUNT }, (_, index) =>
     projectToFrame(readLandmark(tensor, index), region, INPUT_SIZE),
   );
   const direction = computeDirection(
     getElement(landmarks, WRIST),
-    getElement(landmarks, MIDDLE_FINGER_KNUCKLE),
+    getElement(landmarks, MIDDLE_FINGER.knuckle),
   );
   const bounds = computeBounds(
     TRACKING_REGION.landmarks.map((index) => getElement(landmarks, index)),

@@ -10,7 +10,17 @@ const FACE_TILE_FRACTION = 0.4;
 const MIN_TILE_OVERLAP = 0.2;
 
 /** The squares in which to look for one person's hands, in turn. Units are face widths. */
-const HAND_VIEWS = [{ side: 7, offsetY: 0.75 }];
+const HAND_VIEWS = [
+  // Around a bent arm.
+  { side: 7, offsetY: 0.75, angleRadians: 0 },
+  // A fist is small, and the detector prefers upright hands, while a thumbs up lies on either side.
+  { side: 5, offsetY: 1, angleRadians: -Math.PI / 4 },
+  // Around an outstretched arm.
+  { side: 10, offsetY: 0, angleRadians: 0 },
+  { side: 6, offsetY: 1, angleRadians: Math.PI / 4 },
+];
+/** Of the frame's long side. The margin lets the detector see a hand that fills the frame. */
+const MAX_HAND_VIEW_FRACTION = 1.25;
 
 export function getWholeFrameRegion({ width, height }: Size): Region {
   return createSquare({ x: width / 2, y: height / 2 }, Math.max(width, height));
@@ -50,10 +60,13 @@ export function getHandSearchRegion(
   { width, height }: Size,
 ): Region {
   const view = getElement(HAND_VIEWS, searchIndex % HAND_VIEWS.length);
-  const side = Math.min(view.side * faceWidthPixels, Math.max(width, height));
+  const side = Math.min(
+    view.side * faceWidthPixels,
+    MAX_HAND_VIEW_FRACTION * Math.max(width, height),
+  );
   const center = {
     x: fitCenter(faceCenter.x, side, width),
     y: fitCenter(faceCenter.y + view.offsetY * faceWidthPixels, side, height),
   };
-  return createSquare(center, side);
+  return createSquare(center, side, view.angleRadians);
 }
