@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import DatabaseZap from 'lucide-react-native/icons/database-zap';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -32,7 +32,7 @@ function AppContent(): ReactElement | null {
   if (result.status === 'failed') {
     return (
       <MessageScreen
-        glyph={DatabaseZap}
+        glyph={HardDrive}
         title="Can’t open your shots"
         message="Nothing was deleted. If your phone is nearly full, free up some space, then try again."
         actionLabel="Try again"

@@ -45,7 +45,7 @@ function expandBox(box: Box): Box {
 function Corners({ isHighlighted }: { isHighlighted: boolean }): ReactElement[] {
   const stroke = isHighlighted ? colors.accent : getTranslucentColor('white', 0.8);
   const strokeWidth = isHighlighted ? 3 : 2;
-  const outline = getTranslucentColor('black', 0.18);
+  const outline = getTranslucentColor('black', 0.25);
   return [styles.topLeft, styles.topRight, styles.bottomRight, styles.bottomLeft].map(
     (cornerStyle, index) => (
       <View key={index} style={[styles.absolute, cornerStyle]}>

@@ -48,7 +48,7 @@ export const CAMERA_BLOCKER_MESSAGES: Record<
   },
   paused: {
     glyph: Pause,
-    title: 'Paused. Tap to resume.',
+    title: 'Paused.\nTap to resume.',
     message: 'Nobody was in frame for 3 minutes, so the camera stopped to save battery.',
     actionLabel: 'Resume',
   },

@@ -32,7 +32,9 @@ export async function createSeededServices(seed: Seed = {}) {
   // Under Jest, the worklets library runs animations at 1,000 frames a second.
   jest
     .spyOn(globalThis, 'requestAnimationFrame')
-    .mockImplementation((callback) => Number(setTimeout(() => callback(performance.now()), ANIMATION_FRAME_MS)));
+    .mockImplementation((callback) =>
+      Number(setTimeout(() => callback(performance.now()), ANIMATION_FRAME_MS)),
+    );
   await seedServices(services, seed);
   return services;
 }

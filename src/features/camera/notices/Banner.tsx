@@ -27,15 +27,17 @@ export interface BannerProps extends BannerText {
 export function Banner({ glyph, title, message, action, onDismiss }: BannerProps): ReactElement {
   const textProps = { maxFontSizeMultiplier: maxFontScales.compact };
   return (
-    <Overlay variant="banner" role="alert" style={styles.banner}>
+    <Overlay variant="banner" style={styles.banner}>
       <Icon glyph={glyph} color="accent" />
       <View style={styles.text}>
-        <AppText variant="headline" {...textProps}>
-          {title}
-        </AppText>
-        <AppText variant="label" weight="regular" color="textSecondary" {...textProps}>
-          {message}
-        </AppText>
+        <View accessible role="alert" style={styles.summary}>
+          <AppText variant="headline" {...textProps}>
+            {title}
+          </AppText>
+          <AppText variant="label" weight="regular" color="textSecondary" {...textProps}>
+            {message}
+          </AppText>
+        </View>
         <TextButton {...action} weight="semiBold" {...textProps} style={styles.action} />
       </View>
       <PressableScale aria-label="Dismiss" onPress={onDismiss} style={styles.dismissButton}>
@@ -55,7 +57,8 @@ const styles = StyleSheet.create({
     paddingBottom: 4,
     borderRadius: radii.card,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1 },
+  summary: { gap: 2 },
   action: { alignSelf: 'flex-start' },
   dismissButton: { position: 'absolute', top: 4, right: 4, padding: 12 },
 });
