@@ -1,4 +1,4 @@
-// The part of react-native-vision-camera that src/native/ uses. Call `resetCamera` before each test.
+// The part of VisionCamera that src/native/ uses. Call `resetCamera` before each test.
 
 function createMocks() {
   const recorder = { startRecording: jest.fn(), stopRecording: jest.fn() };

@@ -21,7 +21,7 @@ export interface AudioSession {
 
 function selectPlaybackMode(): Promise<void> {
   // An omitted field reverts to its default. `allowsRecording` would route Bluetooth headphones
-  // through the hands-free profile. The call fails during a phone call, which must not stop capture.
+  // through the hands-free profile. A failure, as during a phone call, must not stop capture.
   return runLogged('setAudioModeAsync', () =>
     setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }),
   );

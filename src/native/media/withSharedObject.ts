@@ -1,4 +1,4 @@
-/** Runs `action`, then frees the object's bitmap or decoder without waiting for garbage collection. */
+/** Runs `action`, then frees the object's bitmap or decoder ahead of garbage collection. */
 export async function withSharedObject<SharedObject extends { release: () => void }, Result>(
   sharedObject: SharedObject,
   action: (sharedObject: SharedObject) => Result | Promise<Result>,

@@ -104,7 +104,7 @@ test("finishes a renewal once, with the store's own record", async () => {
 });
 
 test('resolves a restore whose sign-in sheet is dismissed', async () => {
-  iap.restorePurchases.mockRejectedValue(iap.createStoreError('user-cancelled'));
+  iap.restorePurchases.mockRejectedValue(new Error('Request Canceled'));
 
   await expect(store.restorePurchases()).resolves.toBeUndefined();
 });

@@ -44,8 +44,8 @@ async function synchronizeAccount(): Promise<void> {
   try {
     await restorePurchases();
   } catch (error) {
-    // Dismissing the sign-in sheet is not a store failure.
-    if (!hasErrorCode(error, [ErrorCode.UserCancelled])) throw error;
+    // Dismissing the sign-in sheet is not a store failure. iOS drops this call's error code.
+    if (!/cancel/i.test(String(error))) throw error;
   }
 }
 
@@ -69,7 +69,7 @@ export function createSubscriptionStore(): SubscriptionStore {
   async function fetchEntitlements(): Promise<StoreTransaction[]> {
     // Google Play sends no event for a payment that completes while the app is closed.
     if (Platform.OS === 'android') return (await queryPlayPurchases()).map(trackPurchase);
-    // During the billing grace period `isActive` is false, and getAvailablePurchases omits the plan.
+    // In the billing grace period `isActive` is false, and getAvailablePurchases omits the plan.
     return (await getActiveSubscriptions(SKUS)).map(toTransaction);
   }
 
