@@ -71,9 +71,10 @@ export function createPreviewControls(
     if (gesture === 'whistle') {
       return audioInput.playSamples(createWhistle(INJECTED_GESTURE_MS, SAMPLE_RATE));
     }
-    const startTimeMs = performance.now() + INJECTED_REST_MS;
-    camera.getInjectedScene = () => {
-      const elapsedMs = performance.now() - startTimeMs;
+    let startTimestampMs: number | undefined;
+    camera.getInjectedScene = (timestampMs) => {
+      startTimestampMs ??= timestampMs + INJECTED_REST_MS;
+      const elapsedMs = timestampMs - startTimestampMs;
       if (elapsedMs > INJECTED_GESTURE_MS + INJECTED_REST_MS) return null;
       const isGesturing = elapsedMs >= 0 && elapsedMs <= INJECTED_GESTURE_MS;
       return isGesturing ? createGestureScene(gesture, elapsedMs) : { faces: [createFace()] };

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { PlaywrightTestConfig } from '@playwright/test';
+import type { Page, PlaywrightTestConfig } from '@playwright/test';
 import which from 'which';
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
@@ -13,7 +13,7 @@ export const previewConfig: PlaywrightTestConfig = {
   use: {
     baseURL: PREVIEW_URL,
     launchOptions: {
-      executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
+      executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? 'chromium')),
       args: ['--autoplay-policy=no-user-gesture-required'],
     },
   },
@@ -26,3 +26,8 @@ export const previewConfig: PlaywrightTestConfig = {
     reuseExistingServer: true,
   },
 };
+
+/** Keeps an edit to the source from reloading `page` during a run. */
+export async function disableFastRefresh(page: Page): Promise<void> {
+  await page.routeWebSocket('**/hot', () => {});
+}

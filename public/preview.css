@@ -3,8 +3,6 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  background: #1f1e1c;
-  color-scheme: dark;
 }
 
 #root {
@@ -34,19 +32,33 @@ body > div[style*='safe-area-inset-top'] {
   gap: 40px;
   padding: 16px;
   overflow: auto;
+  background: #1f1e1c;
   color: #f7f3ea;
+  color-scheme: dark;
   font:
     14px/20px system-ui,
     sans-serif;
 
   .phone {
-    display: grid;
-    place-content: center;
+    position: relative;
+  }
+
+  /* Covers the corners. Clipping the iframe would break the app's blurs in Chromium. */
+  .phone::after {
+    content: '';
+    position: absolute;
+    inset: 0;
+    border-radius: inherit;
+    box-shadow:
+      0 0 0 8px #000,
+      0 0 0 28px #1f1e1c;
+    pointer-events: none;
   }
 
   iframe {
+    width: 100%;
+    height: 100%;
     border: 0;
-    outline: 8px solid #000;
   }
 
   aside {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import type { FrameObservation } from '../../src/domain/observation';
 import { isQuarterTurn } from '../../src/domain/previewMapping';
-import type { Camera, CameraPreviewProps, CameraStatus } from '../../src/services/camera';
+import type { Camera, CameraPreviewProps } from '../../src/services/camera';
 import type { FileStorage } from '../../src/services/storage';
 import { useRotation } from '../../src/state/triggers/useRotation';
 import { useScreenLayout } from '../../src/ui/useScreenLayout';
@@ -16,10 +16,10 @@ const FRAME_INTERVAL_MS = 67;
 
 export interface BrowserCamera extends Camera {
   previewProps: CameraPreviewProps | null;
-  /** What a preview reports when it mounts. */
-  initialStatus: CameraStatus;
+  /** While set, each frame reports this error in place of an observation. */
+  detectionErrorMessage: string | null;
   /** While this returns a scene, the scene replaces the models' output. */
-  getInjectedScene: () => Partial<FrameObservation> | null;
+  getInjectedScene: (timestampMs: number) => Partial<FrameObservation> | null;
 }
 
 interface BrowserCameraOptions {
@@ -35,20 +35,22 @@ export function createBrowserCamera({
 }: BrowserCameraOptions): BrowserCamera {
   function processFrame(canvas: HTMLCanvasElement): void {
     const context = videoSource.drawFrame(canvas, false);
-    const timestampMs = performance.now();
-    const frameSize = { width: canvas.width, height: canvas.height };
-    const scene = camera.getInjectedScene();
-    if (scene) {
-      camera.previewProps?.onObservation(createObservation({ ...scene, timestampMs, frameSize }));
-    } else if (camera.previewProps && !isWorkerBusy()) {
-      const { isHandDetectionEnabled } = camera.previewProps;
-      const image = context.getImageData(0, 0, canvas.width, canvas.height);
-      analyzeInWorker({ image, timestampMs, isHandDetectionEnabled }).then(
-        (observation) =>
-          camera.getInjectedScene() ?? camera.previewProps?.onObservation(observation),
-        (error: unknown) => camera.previewProps?.onDetectionError(String(error)),
-      );
-    }
+    const { previewProps, detectionErrorMessage } = camera;
+    if (!previewProps || isWorkerBusy()) return;
+    if (detectionErrorMessage !== null) return previewProps.onDetectionError(detectionErrorMessage);
+
+    const timestampMs = videoSource.advanceClock();
+    const frameSize = videoSource.getFrameSize();
+    const scene = camera.getInjectedScene(timestampMs);
+    if (scene)
+      return previewProps.onObservation(createObservation({ ...scene, timestampMs, frameSize }));
+
+    const { isHandDetectionEnabled } = previewProps;
+    const image = context.getImageData(0, 0, frameSize.width, frameSize.height);
+    analyzeInWorker({ image, timestampMs, isHandDetectionEnabled }).then(
+      (observation) => camera.previewProps?.onObservation(observation),
+      (error: unknown) => camera.previewProps?.onDetectionError(String(error)),
+    );
   }
 
   function attachPreview(props: CameraPreviewProps): () => void {
@@ -64,7 +66,7 @@ export function createBrowserCamera({
 
     useEffect(() => attachPreview(props));
     useEffect(() => {
-      camera.previewProps?.onStatusChange(camera.initialStatus);
+      camera.previewProps?.onStatusChange('running');
       const timer = setInterval(
         () => canvasRef.current && processFrame(canvasRef.current),
         FRAME_INTERVAL_MS,
@@ -97,7 +99,7 @@ export function createBrowserCamera({
     CameraPreview,
     videoFileExtension: 'webm',
     previewProps: null,
-    initialStatus: 'running',
+    detectionErrorMessage: null,
     getInjectedScene: () => null,
     async takePhoto() {
       const canvas = document.createElement('canvas');

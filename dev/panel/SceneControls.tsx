@@ -1,12 +1,11 @@
 import { useState, type ChangeEvent, type ReactElement } from 'react';
 import { GESTURES, isPremiumGesture } from '../../src/domain/gestures';
 import { TRIGGER_LABELS } from '../../src/ui/triggerLabels';
-import type { DemoPose } from '../camera/createVideoSource';
 import type { PreviewControls } from '../createPreviewControls';
 import { Select } from './Select';
 
-const BLINK_DURATION_MS = 1500;
-const PALM_DURATION_MS = 3000;
+const BLINK_DURATION_MS = 900;
+const PALM_DURATION_MS = 2000;
 
 /** Chooses what the camera sees and what the microphone hears. */
 export function SceneControls({ controls }: { controls: PreviewControls }): ReactElement {
@@ -18,12 +17,6 @@ export function SceneControls({ controls }: { controls: PreviewControls }): Reac
     operation.catch((error: unknown) =>
       setErrorMessage(`Cannot use ${inputName}: ${String(error)}`),
     );
-  }
-
-  function holdPose(pose: DemoPose, durationMs: number): void {
-    void videoSource.showDemoPose(pose).then(() => {
-      setTimeout(() => void videoSource.showDemoPose('neutral'), durationMs);
-    });
   }
 
   async function connectWebcam(): Promise<void> {
@@ -50,8 +43,12 @@ export function SceneControls({ controls }: { controls: PreviewControls }): Reac
     <>
       <fieldset>
         <legend>Demo scene</legend>
-        <button onClick={() => holdPose('eyes-closed', BLINK_DURATION_MS)}>Close eyes</button>
-        <button onClick={() => holdPose('open-palm', PALM_DURATION_MS)}>Raise hand</button>
+        <button onClick={() => void videoSource.showDemoPose('eyes-closed', BLINK_DURATION_MS)}>
+          Close eyes
+        </button>
+        <button onClick={() => void videoSource.showDemoPose('open-palm', PALM_DURATION_MS)}>
+          Raise hand
+        </button>
         <Select
           label="Person"
           options={{ Near: 1, Far: 0.2, Absent: 0 }}

@@ -45,20 +45,14 @@ export function Workbench(): ReactElement {
   );
 
   const isRotationLocked = deviceRotation !== 0 && height > width;
-  const rotate = isRotationLocked ? `${deviceRotation}deg` : undefined;
+  const lockedStyle = isRotationLocked && {
+    rotate: `${deviceRotation}deg`,
+    marginInline: (height - width) / 2,
+  };
   return (
     <div className="workbench">
-      <div
-        className="phone"
-        style={isRotationLocked ? { width: height, height: width } : undefined}
-      >
-        <iframe
-          ref={iframeRef}
-          title="Phone"
-          src="/?phone"
-          allow="camera; microphone; autoplay"
-          style={{ width, height, borderRadius: cornerRadius, rotate }}
-        />
+      <div className="phone" style={{ width, height, borderRadius: cornerRadius, ...lockedStyle }}>
+        <iframe ref={iframeRef} title="Phone" src="/?phone" allow="camera; microphone; autoplay" />
       </div>
       {controls && (
         <aside>

@@ -17,12 +17,14 @@ function loadMedia(uri: string, kind: MediaKind): Promise<MediaElement> {
   return kind === 'photo' ? loadImage(uri) : loadVideo(uri);
 }
 
+async function seekVideo(video: HTMLVideoElement, positionSec: number): Promise<void> {
+  video.currentTime = positionSec;
+  await waitForVideoEvent(video, 'seeked');
+}
+
 async function readDurationSec(video: HTMLVideoElement): Promise<number> {
-  if (video.duration === Infinity) {
-    // MediaRecorder writes no duration. Seeking past the end makes the browser compute it.
-    video.currentTime = Number.MAX_SAFE_INTEGER;
-    await waitForVideoEvent(video, 'seeked');
-  }
+  // MediaRecorder writes no duration. Seeking past the end makes the browser compute it.
+  if (video.duration === Infinity) await seekVideo(video, Number.MAX_SAFE_INTEGER);
   return video.duration;
 }
 
@@ -34,6 +36,8 @@ export const browserMediaDecoder: MediaDecoder = {
   },
   async createThumbnail(uri, kind) {
     const media = await loadMedia(uri, kind);
+    // A video has no drawable frame until it has played or seeked.
+    if (media instanceof HTMLVideoElement) await seekVideo(media, 0.1);
     const size = limitSize(getMediaSize(media), THUMBNAIL_SIDE_LENGTH);
     const canvas = document.createElement('canvas');
     resetCanvas(canvas, size).drawImage(media, 0, 0, size.width, size.height);

@@ -4,9 +4,11 @@ import type { Size } from '../../src/domain/geometry';
 import type { Seed } from '../../test/fakes/seedServices';
 
 export interface Device extends Size {
+  cornerRadius: number;
   fontScale: number;
 }
 
+export const STANDARD_PHONE: Device = { width: 393, height: 852, cornerRadius: 55, fontScale: 1 };
 export const START_TIME = new Date(2027, 0, 9, 9, 41);
 const TRANSITION_DURATION_MS = 500;
 const TIMER_STEP_MS = 100;

@@ -129,7 +129,7 @@ defineCameraScenario(
   runInPage(() => {
     window.preview.services.fileStorage.freeSpaceBytes = 190_000_000;
   }),
-  advanceTimers(4000),
+  advanceTimers(5500),
 );
 defineCameraScenario(
   'recording-storage-full',
@@ -164,9 +164,7 @@ defineCameraScenario(
   'detection-unavailable',
   {},
   runInPage(() => {
-    const { camera } = window.preview.services;
-    camera.CameraPreview = () => null;
-    camera.previewProps?.onDetectionError('faceDetector failed to load');
+    window.preview.services.camera.detectionErrorMessage = 'faceDetector failed to load';
   }),
   advanceTimers(900),
 );

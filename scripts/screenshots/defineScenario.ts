@@ -1,21 +1,19 @@
 import path from 'node:path';
 import { expect, test as baseTest, type Page } from '@playwright/test';
-import { PREVIEW_URL } from '../../dev/playwrightConfig';
-import { PhoneDriver, START_TIME, type Device } from './PhoneDriver';
+import { disableFastRefresh, PREVIEW_URL } from '../../dev/playwrightConfig';
+import { PhoneDriver, STANDARD_PHONE, START_TIME, type Device } from './PhoneDriver';
 
 /** Images decode in real time, while the page's clock is paused. */
 const IMAGE_DECODE_DELAY_MS = 250;
 
 const test = baseTest.extend<object, { device: Device; phonePage: Page }>({
-  device: [
-    { width: 393, height: 852, fontScale: 1 },
-    { scope: 'worker', option: true },
-  ],
+  device: [STANDARD_PHONE, { scope: 'worker', option: true }],
   // Scenarios share one page, because loading the bundle takes longer than a scenario.
   phonePage: [
-    async ({ browser, device: { fontScale, ...viewport } }, provideFixture) => {
-      const page = await browser.newPage({ viewport, deviceScaleFactor: 2 });
+    async ({ browser, device: { width, height, fontScale } }, provideFixture) => {
+      const page = await browser.newPage({ viewport: { width, height }, deviceScaleFactor: 2 });
       page.setDefaultTimeout(30_000);
+      await disableFastRefresh(page);
       await page.clock.install({ time: 0 });
       await page.goto(`${PREVIEW_URL}/?phone&fontScale=${fontScale}`, { timeout: 0 });
       await page.waitForFunction(() => 'resetPreview' in window);
@@ -46,9 +44,11 @@ export function defineScenario(
     await arrange(phone);
     await phonePage.waitForTimeout(IMAGE_DECODE_DELAY_MS);
 
-    const directory = process.env.SCREENSHOT_DIRECTORY ?? testInfo.project.outputDir;
+    const directory = String(process.env.SCREENSHOT_DIRECTORY ?? testInfo.project.outputDir);
     await phonePage.screenshot({
       path: path.join(directory, testInfo.project.name, `${name}.png`),
+      omitBackground: true,
+      style: `body { clip-path: inset(0 round ${device.cornerRadius}px) }`,
     });
     expect(errors).toEqual([]);
   });

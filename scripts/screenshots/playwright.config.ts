@@ -1,8 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { previewConfig } from '../../dev/playwrightConfig';
-import type { Device } from './PhoneDriver';
-
-const STANDARD_PHONE: Device = { width: 393, height: 852, fontScale: 1 };
+import { STANDARD_PHONE, type Device } from './PhoneDriver';
 
 export default defineConfig<object, { device: Device }>({
   ...previewConfig,
@@ -10,12 +8,12 @@ export default defineConfig<object, { device: Device }>({
   timeout: 120_000,
   projects: [
     { name: 'standard', use: { device: STANDARD_PHONE } },
-    { name: 'small', use: { device: { width: 375, height: 667, fontScale: 1 } } },
+    { name: 'small', use: { device: { width: 375, height: 667, cornerRadius: 0, fontScale: 1 } } },
     { name: 'large-text', use: { device: { ...STANDARD_PHONE, fontScale: 2 } } },
     {
       name: 'landscape',
       grep: /@landscape/,
-      use: { device: { width: 852, height: 393, fontScale: 1 } },
+      use: { device: { ...STANDARD_PHONE, width: 852, height: 393 } },
     },
   ],
 });
