@@ -28,6 +28,10 @@ interface BlinkState {
   hold: Hold | null;
 }
 
+function computeBothClosedProbability([firstOpen, secondOpen]: [number, number]): number {
+  return (1 - firstOpen) * (1 - secondOpen);
+}
+
 function isFacingCamera(face: FaceObservation): boolean {
   return Math.abs(face.yawDegrees) <= MAX_YAW_DEGREES && face.pitchDegrees >= MIN_PITCH_DEGREES;
 }
@@ -58,7 +62,9 @@ export function createBlinkDetector(): FrameDetector {
       if (eyeOpenProbabilities === null) continue;
 
       const state = states.getState(trackId);
-      const confidence = isFacingCamera(face) ? 1 - Math.max(...eyeOpenProbabilities) : 0;
+      const confidence = isFacingCamera(face)
+        ? computeBothClosedProbability(eyeOpenProbabilities)
+        : 0;
       const completedHold =
         state.hold && state.hold.durationMs >= getHoldDurationMs(sensitivity) ? state.hold : null;
 

@@ -32,6 +32,7 @@ export function createBlockStream(): (buffer: PcmBuffer) => AudioBlock[] {
   let phase = 0;
   let inputSum = 0;
   let inputCount = 0;
+  let previousMean = 0;
 
   return ({ samples, sampleRate }) => {
     if (!(sampleRate > 0))
@@ -44,13 +45,18 @@ export function createBlockStream(): (buffer: PcmBuffer) => AudioBlock[] {
       phase += ANALYSIS_RATE_HZ;
       if (phase < sampleRate) continue;
 
-      for (; phase >= sampleRate; phase -= sampleRate) {
-        pendingSamples[pendingLength++] = inputSum / inputCount;
+      const mean = inputSum / inputCount;
+      while (phase >= sampleRate) {
+        phase -= sampleRate;
+        // The output sample falls between two input samples, unless the rates divide evenly.
+        const previousWeight = phase / ANALYSIS_RATE_HZ / inputCount;
+        pendingSamples[pendingLength++] = mean + (previousMean - mean) * previousWeight;
         if (pendingLength < BLOCK_LENGTH) continue;
         timeMs += BLOCK_DURATION_MS;
         blocks.push({ samples: pendingSamples.slice(), timeMs });
         pendingLength = 0;
       }
+      previousMean = mean;
       inputSum = 0;
       inputCount = 0;
     }

@@ -1,7 +1,7 @@
 'worklet';
 
 import { getElement, type Point } from '../math';
-import { computeSigmoid, getTensor } from './frameAnalysis';
+import { getTensor } from './frameAnalysis';
 import { createOffsetMapper, type Region } from './region';
 
 export const DETECTOR_INPUT_SIZE = 192;
@@ -111,7 +111,7 @@ export function decodeDetections(
       ...readPoint(0),
       side: scale * Math.max(readColumn(2), readColumn(3)),
       axis: { x: end.x - start.x, y: end.y - start.y },
-      score: computeSigmoid(logit),
+      score: 1 / (1 + Math.exp(-logit)),
     });
   });
   return mergeOverlapping(candidates.filter(({ side }) => side > 0));

@@ -12,7 +12,7 @@ const BASELINE_RANGE = { minimum: 0.2, maximum: 0.32 };
 
 // Fractions of the baseline.
 /** A closed eye measures up to this when it is distant and blurred. A squint measures more. */
-const CLOSED_FRACTION = 0.35;
+const CLOSED_FRACTION = 0.4;
 const OPEN_FRACTION = 0.9;
 
 /** Adds `aspectRatio` to one eye's `history`, and returns the probability that the eye is open. */

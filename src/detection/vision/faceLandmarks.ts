@@ -10,7 +10,7 @@ import {
   getElement,
 } from '../math';
 import { measureEyeAspectRatios, type EyePair } from './eyeLandmarks';
-import { computeSigmoid, getTensor, type FrameAnalysis } from './frameAnalysis';
+import { getTensor, type FrameAnalysis } from './frameAnalysis';
 import {
   computeBounds,
   computeNormalizedBox,
@@ -23,7 +23,6 @@ import {
 /** The face model was trained on crops of this many times the face's size. */
 export const FACE_REGION_SCALE = 1.5;
 const INPUT_SIZE = 192;
-const MIN_PRESENCE = 0.5;
 
 const FOREHEAD = 10;
 const CHIN = 152;
@@ -38,6 +37,7 @@ export interface FaceMeasurement {
   /** Where to crop the next frame. */
   region: Region;
   box: Box;
+  presenceLogit: number;
   /** Cheek to cheek in three dimensions, so it does not change as the head turns. */
   widthPixels: number;
   pitchDegrees: number;
@@ -49,7 +49,8 @@ export interface FaceMeasurement {
 export function measureFace(analysis: FrameAnalysis, region: Region): FaceMeasurement | null {
   const { image, models, frameSize } = analysis;
   const outputs = models.faceLandmarks.runSync([image.crop(region, INPUT_SIZE).buffer]);
-  if (computeSigmoid(getElement(getTensor(outputs, 1), 0)) < MIN_PRESENCE) return null;
+  const presenceLogit = getElement(getTensor(outputs, 1), 0);
+  if (presenceLogit < 0) return null;
 
   const mesh = getTensor(outputs, 0);
   const getPoint = (index: number): Point3D =>
@@ -69,6 +70,7 @@ export function measureFace(analysis: FrameAnalysis, region: Region): FaceMeasur
   return {
     region: expandToSquare(computeBounds(outline, rollRadians), FACE_REGION_SCALE),
     box: computeNormalizedBox(outline, frameSize),
+    presenceLogit,
     widthPixels: computeDistance3D(leftCheek, rightCheek),
     pitchDegrees: convertToDegrees(Math.atan2(normal.y, Math.hypot(normal.x, normal.z))),
     yawDegrees: convertToDegrees(Math.atan2(-normal.x, normal.z)),

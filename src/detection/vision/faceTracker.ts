@@ -21,7 +21,9 @@ const FACE_DETECTOR: DetectorLayout = {
   // Low, because distant faces score low and the landmark model confirms each detection.
   minScore: 0.35,
 };
-/** A masked or turned face can fail the landmark model. At this score it still locates a person. */
+/** Faces measure 14 to 35. Knuckles, prints and hair measure up to 9, and could stay tracked. */
+const CONFIRMED_PRESENCE_LOGIT = 11;
+/** A covered or turned face can fail the landmark model. At this score it still locates a person. */
 const MIN_UNCONFIRMED_SCORE = 0.5;
 
 /** Eye landmarks degrade on narrower faces. */
@@ -39,8 +41,10 @@ export interface FaceTrack {
   trackId: number;
   region: Region;
   widthPixels: number;
-  /** Null while the landmark model finds no face in `region`. */
+  /** Null until confirmed, and while the landmark model finds no face in `region`. */
   observation: FaceObservation | null;
+  /** Whether the landmark model has been certain of this face at least once. */
+  isConfirmed: boolean;
   eyeHistories: [number[], number[]];
   measuredAtMs: number;
   seenAtMs: number;
@@ -67,13 +71,17 @@ function updateEyes(
 function measureTrack(analysis: FrameAnalysis, track: FaceTrack): void {
   const face = measureFace(analysis, track.region);
   track.measuredAtMs = analysis.timestampMs;
-  if (face === null) {
-    track.observation = null;
-    return;
-  }
+  track.observation = null;
+  if (face === null) return;
+
   track.region = face.region;
   track.widthPixels = face.widthPixels;
-  track.seenAtMs = analysis.timestampMs;
+  if (face.presenceLogit >= CONFIRMED_PRESENCE_LOGIT) {
+    track.isConfirmed = true;
+    track.seenAtMs = analysis.timestampMs;
+  }
+  if (!track.isConfirmed) return;
+
   track.observation = {
     trackId: track.trackId,
     box: face.box,
@@ -94,6 +102,7 @@ function createTrack(analysis: FrameAnalysis, detection: Detection): FaceTrack {
     region: getDetectionRegion(detection),
     widthPixels: detection.side,
     observation: null,
+    isConfirmed: false,
     eyeHistories: [[], []],
     measuredAtMs: analysis.timestampMs,
     seenAtMs: analysis.timestampMs,

@@ -18,7 +18,3 @@ export interface FrameAnalysis {
 export function getTensor(outputs: ArrayBuffer[], index: number): Float32Array {
   return new Float32Array(getElement(outputs, index));
 }
-
-export function computeSigmoid(logit: number): number {
-  return 1 / (1 + Math.exp(-logit));
-}

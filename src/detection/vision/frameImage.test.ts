@@ -1,0 +1,47 @@
+import { getVisionRuntime } from '../../../scripts/detect/visionRuntime';
+import { createFrameImage } from './frameImage';
+import { createSquare } from './region';
+
+const RED = [255, 0, 0, 255];
+const GREEN = [0, 255, 0, 255];
+const BLUE = [0, 0, 255, 255];
+const WHITE = [255, 255, 255, 255];
+const BLACK = [0, 0, 0, 255];
+const WHOLE_FRAME = createSquare({ x: 1, y: 1 }, 2);
+
+async function cropFrame(region, overrides = {}) {
+  const { skia } = await getVisionRuntime();
+  const pixels = Uint8Array.from([RED, GREEN, BLUE, WHITE].flat());
+  const frame = { pixels, width: 2, height: 2, bytesPerRow: 8, pixelFormat: 'rgba', ...overrides };
+  return [...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2)];
+}
+
+test('converts BGRA to RGBA', async () => {
+  expect(await cropFrame(WHOLE_FRAME, { pixelFormat: 'bgra' })).toEqual(
+    [BLUE, GREEN, RED, WHITE].flat(),
+  );
+});
+
+test('skips the padding at the end of each row', async () => {
+  const pixels = Uint8Array.from([RED, GREEN, BLACK, BLUE, WHITE, BLACK].flat());
+
+  expect(await cropFrame(WHOLE_FRAME, { pixels, bytesPerRow: 12 })).toEqual(
+    [RED, GREEN, BLUE, WHITE].flat(),
+  );
+});
+
+test('turns a rotated region upright', async () => {
+  expect(await cropFrame({ ...WHOLE_FRAME, angleRadians: Math.PI / 2 })).toEqual(
+    [GREEN, WHITE, RED, BLUE].flat(),
+  );
+});
+
+test('fills the area outside the frame with black', async () => {
+  expect(await cropFrame({ ...WHOLE_FRAME, x: 2 })).toEqual([GREEN, BLACK, WHITE, BLACK].flat());
+});
+
+test('rejects a buffer that is too short for the frame', async () => {
+  await expect(cropFrame(WHOLE_FRAME, { height: 3 })).rejects.toThrow(
+    'frame.pixels.byteLength must be at least 24, received 16',
+  );
+});
