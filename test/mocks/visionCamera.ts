@@ -61,9 +61,10 @@ export function emitOrientation(orientation: string) {
 
 export function emitSessionEvent(
   name: 'Started' | 'Error' | 'InterruptionStarted' | 'InterruptionEnded',
+  reason?: string,
 ) {
   const [listener] = nativeCamera.session[`addOn${name}Listener`].mock.lastCall;
-  listener();
+  listener(reason);
 }
 
 export function emitRecordingFinished(reason: string) {

@@ -167,6 +167,14 @@ describe('status', () => {
     },
   );
 
+  test('is not interrupted by a move to the background', async () => {
+    const { statuses } = await renderNativeCamera();
+
+    emitSessionEvent('InterruptionStarted', 'video-device-not-available-in-background');
+
+    expect(statuses).toEqual(['running']);
+  });
+
   test('is never running when the start is interrupted', async () => {
     nativeCamera.session.start.mockImplementation(() => emitSessionEvent('InterruptionStarted'));
 

@@ -31,7 +31,10 @@ export async function createMonitoredSession(
 
   const subscriptions = [
     session.addOnStartedListener(() => reportStatus('running')),
-    session.addOnInterruptionStartedListener(() => reportStatus('interrupted')),
+    session.addOnInterruptionStartedListener((reason) => {
+      // iOS interrupts every background app. `lifecycle` reports that, and the camera is not busy.
+      if (reason !== 'video-device-not-available-in-background') reportStatus('interrupted');
+    }),
     session.addOnInterruptionEndedListener(() => reportStatus('running')),
     session.addOnErrorListener((error) => {
       logError('CameraSession', error);
