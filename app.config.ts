@@ -73,6 +73,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-audio', { enableBackgroundPlayback: false }],
+    // A build with the iOS 27 SDK fails at launch without the UIKit scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-iap',
     ['expo-media-library', { granularPermissions: [], preventAutomaticLimitedAccessAlert: true }],
     [

@@ -43,6 +43,10 @@ describe('iOS', () => {
     expect(readPlist('Info.plist')[key]).toMatch(expectedPurpose);
   });
 
+  test('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+    expect(readPlist('Info.plist').UIApplicationSceneManifest).toBeDefined();
+  });
+
   test('has no background mode', () => {
     expect(readPlist('Info.plist').UIBackgroundModes).toBeUndefined();
   });
