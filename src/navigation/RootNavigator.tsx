@@ -9,6 +9,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { ShotDetailScreen } from '../features/gallery/ShotDetailScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
@@ -34,6 +35,11 @@ function getTabsOptions({ route }: { route: Route<string> }): NativeStackNavigat
   return { orientation: tabName === 'Camera' ? 'default' : 'portrait_up', animation: 'fade' };
 }
 
+/** An iOS full-screen modal takes the root view out of the window, so that view's insets go stale. */
+function renderModalLayout({ children }: { children: ReactElement }): ReactElement {
+  return <SafeAreaProvider>{children}</SafeAreaProvider>;
+}
+
 export function RootNavigator(): ReactElement {
   const { settings } = useStores();
   const isOnboardingDone = useStore(settings.state, (state) => state.settings.onboardingDone);
@@ -54,7 +60,10 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
         <Stack.Screen name="Practice" component={PracticeScreen} />
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        <Stack.Group
+          screenOptions={{ presentation: 'fullScreenModal' }}
+          screenLayout={renderModalLayout}
+        >
           <Stack.Screen
             name="ShotDetail"
             component={ShotDetailScreen}

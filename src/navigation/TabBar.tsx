@@ -58,6 +58,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         role="tab"
         aria-label={name}
         aria-selected={isSelected}
+        // iOS has no trait for the tab role.
+        accessibilityHint={`Tab ${index + 1} of ${TABS.length}`}
         onPress={() => selectTab(name, index)}
         style={styles.tab}
       >

@@ -37,6 +37,8 @@ export function AppText({
       style={[
         typography[variant],
         { color: colors[color] },
+        // iOS shrinks only the font, so with a fixed line height the text may never fit.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         weight && { fontFamily: fontFamilies[weight] },
         isCentered && styles.centered,
         isTabular && styles.tabular,

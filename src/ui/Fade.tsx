@@ -10,10 +10,11 @@ interface FadeProps {
 }
 
 /** Fades its children in and out. While fading out, they ignore touches and screen readers. */
-export function Fade({ children, style }: FadeProps): ReactElement | null {
-  const isVisible = Boolean(children);
-  const [lastChildren, setLastChildren] = useState(children);
-  if (isVisible && children !== lastChildren) setLastChildren(children);
+export function Fade(props: FadeProps): ReactElement | null {
+  const isVisible = Boolean(props.children);
+  // Keeping the style too stops the children from moving while they fade out.
+  const [visibleProps, setVisibleProps] = useState(isVisible ? props : null);
+  if (isVisible && props !== visibleProps) setVisibleProps(props);
 
   const opacity = useSharedValue(isVisible ? 1 : 0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
@@ -21,17 +22,17 @@ export function Fade({ children, style }: FadeProps): ReactElement | null {
   useEffect(() => {
     opacity.set(withTiming(isVisible ? 1 : 0, timings.fade));
     if (isVisible) return;
-    const timer = setTimeout(() => setLastChildren(null), timings.fade.duration);
+    const timer = setTimeout(() => setVisibleProps(null), timings.fade.duration);
     return () => clearTimeout(timer);
   }, [isVisible, opacity]);
 
-  if (!lastChildren) return null;
+  if (!visibleProps) return null;
   return (
     <Animated.View
       aria-hidden={!isVisible}
-      style={[style, isVisible ? styles.visible : styles.leaving, fadeStyle]}
+      style={[visibleProps.style, isVisible ? styles.visible : styles.leaving, fadeStyle]}
     >
-      {lastChildren}
+      {visibleProps.children}
     </Animated.View>
   );
 }

@@ -40,8 +40,8 @@ export async function createSeededServices(seed: Seed = {}) {
 }
 
 export async function resizeWindow(metrics: typeof PORTRAIT_WINDOW) {
-  const provider = screen.root.find((node) => String(node.type) === 'RNCSafeAreaProvider');
-  fireEvent(provider, 'insetsChange', { nativeEvent: metrics });
+  const providers = screen.root.findAll((node) => String(node.type) === 'RNCSafeAreaProvider');
+  for (const provider of providers) fireEvent(provider, 'insetsChange', { nativeEvent: metrics });
   await advanceTimers(0);
 }
 

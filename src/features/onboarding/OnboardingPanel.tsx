@@ -35,33 +35,31 @@ interface OnboardingPanelProps {
 export function OnboardingPanel({ panel, isCurrent }: OnboardingPanelProps): ReactElement {
   const { width } = useScreenLayout();
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      alwaysBounceVertical={false}
-      style={{ width }}
-      contentContainerStyle={styles.content}
-    >
-      <Illustration panel={panel} />
-      <AppText role="heading" variant="largeTitle">
-        {panel.title}
-      </AppText>
-      <AppText color="textSecondary" style={styles.body}>
-        {panel.body}
-      </AppText>
-      <View accessible style={styles.tip}>
-        <Icon glyph={panel.tip.glyph} color="accent" />
-        <View style={styles.tipText}>
-          <AppText variant="label">{panel.tip.title}</AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {panel.tip.detail}
-          </AppText>
+    <View aria-hidden={!isCurrent} style={[styles.panel, { width }]}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <Illustration panel={panel} />
+        <AppText role="heading" variant="largeTitle">
+          {panel.title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.body}>
+          {panel.body}
+        </AppText>
+        <View accessible style={styles.tip}>
+          <Icon glyph={panel.tip.glyph} color="accent" />
+          <View style={styles.tipText}>
+            <AppText variant="label">{panel.tip.title}</AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {panel.tip.detail}
+            </AppText>
+          </View>
         </View>
-      </View>
-    </ScrollView>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panel: { height: '100%' },
   content: { flexGrow: 1, paddingHorizontal: margins.onboarding, paddingBottom: 8 },
   illustration: { alignSelf: 'center', marginTop: 8, marginBottom: 26 },
   distanceLabel: { position: 'absolute', width: 80 },

@@ -120,8 +120,14 @@ const styles = StyleSheet.create({
   },
   label: { width: 134, flexDirection: 'row', alignItems: 'center', gap: 12 },
   fullWidth: { width: '100%' },
-  text: { flex: 1 },
-  track: { flex: 1, height: 8, borderRadius: radii.full, backgroundColor: colors.border },
+  text: { flex: 1, minWidth: 100 },
+  track: {
+    flex: 1,
+    minWidth: 100,
+    height: 8,
+    borderRadius: radii.full,
+    backgroundColor: colors.border,
+  },
   fill: { minWidth: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.textSecondary },
   accentFill: { backgroundColor: colors.accent },
   marker: {

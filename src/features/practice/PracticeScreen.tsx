@@ -42,28 +42,29 @@ export function PracticeScreen(): ReactElement {
         onBack={() => navigation.goBack()}
       />
       <View style={styles.screen}>
-        <ScrollView
-          aria-hidden={session.blocker !== null}
-          alwaysBounceVertical={false}
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
-        >
-          <PracticePreview
-            session={session}
-            detection={detection}
-            enabledGestures={enabledGestures}
-            recognizedGesture={recognizedGesture}
-            promptGesture={promptGesture}
-          />
-          <View style={styles.card}>
-            <MeterList detection={detection} />
-          </View>
-          <View style={styles.card}>
-            <SensitivityControl
-              sensitivity={sensitivity}
-              onChange={(value) => settings.updateSettings({ sensitivity: value })}
+        <View aria-hidden={session.blocker !== null} style={styles.screen}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + 12 }]}
+          >
+            <PracticePreview
+              session={session}
+              detection={detection}
+              enabledGestures={enabledGestures}
+              recognizedGesture={recognizedGesture}
+              promptGesture={promptGesture}
             />
-          </View>
-        </ScrollView>
+            <View style={styles.card}>
+              <MeterList detection={detection} />
+            </View>
+            <View style={styles.card}>
+              <SensitivityControl
+                sensitivity={sensitivity}
+                onChange={(value) => settings.updateSettings({ sensitivity: value })}
+              />
+            </View>
+          </ScrollView>
+        </View>
         {session.blocker && (
           <View style={StyleSheet.absoluteFill}>
             <MessageScreen
