@@ -24,6 +24,13 @@ const test = baseTest.extend<object, { device: Device; phonePage: Page }>({
   ],
 });
 
+function createCornerMaskCss(radius: number): string {
+  return `body::after {
+    content: ''; position: fixed; inset: 0; z-index: 99999;
+    border-radius: ${radius}px; box-shadow: 0 0 0 ${radius}px black;
+  }`;
+}
+
 /**
  * Declares one screenshot. `arrange` receives a new, empty phone on which the app is not running
  * yet, and brings it into the state to capture. A console error fails the scenario.
@@ -47,8 +54,7 @@ export function defineScenario(
     const directory = String(process.env.SCREENSHOT_DIRECTORY ?? testInfo.project.outputDir);
     await phonePage.screenshot({
       path: path.join(directory, testInfo.project.name, `${name}.png`),
-      omitBackground: true,
-      style: `body { clip-path: inset(0 round ${device.cornerRadius}px) }`,
+      style: createCornerMaskCss(device.cornerRadius),
     });
     expect(errors).toEqual([]);
   });

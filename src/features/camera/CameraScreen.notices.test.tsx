@@ -52,6 +52,16 @@ describe('camera problems', () => {
     expect(screen.getByRole('heading')).toHaveTextContent(expectedTitle);
   });
 
+  test('reports a camera that has not started after 15 s', async () => {
+    const services = await createSeededServices();
+    services.camera.CameraPreview = () => null;
+    await launchApp(services);
+
+    await advanceTimers(15_000);
+
+    expect(screen.getByRole('heading')).toHaveTextContent('The camera stopped');
+  });
+
   test('restarts a failed camera on request', async () => {
     const { camera } = await renderApp();
     act(() => camera.previewProps?.onStatusChange('failed'));
@@ -132,6 +142,21 @@ describe('saving', () => {
     await takePhoto();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Kept in the app for now/);
+  });
+
+  test('a banner is announced once, after the result of the shot', async () => {
+    const { accessibility } = await renderApp({ permissions: { libraryAdd: 'denied' } });
+
+    await pressControl('Take photo');
+    expect(accessibility.announcements).toEqual(['Photo saved.']);
+    await advanceTimers(2000);
+    await takePhoto();
+
+    expect(accessibility.announcements).toEqual([
+      'Photo saved.',
+      expect.stringMatching(/^Kept in the app/),
+      'Photo saved.',
+    ]);
   });
 
   test('a dismissed banner stays away after the next shot', async () => {

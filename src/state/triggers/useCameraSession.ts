@@ -7,6 +7,8 @@ import type { PermissionStatus } from '../../services/permissions';
 import { useServices } from '../../services/ServicesContext';
 import { usePermission } from '../permissions/usePermission';
 
+const START_TIMEOUT_MS = 15_000;
+
 type SessionStatus = CameraStatus | 'starting' | 'paused';
 
 export interface CameraSession {
@@ -49,6 +51,13 @@ export function useCameraSession(isWritingFile = false): CameraSession {
   const isRunning = canRun && status === 'running';
 
   useEffect(() => (isRunning ? display.keepAwake() : undefined), [isRunning, display]);
+
+  const isStarting = canRun && status === 'starting';
+  useEffect(() => {
+    if (!isStarting) return;
+    const timer = setTimeout(() => setStatus('failed'), START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isStarting]);
 
   function restartCamera(): void {
     if (isWritingFile) return;

@@ -160,6 +160,16 @@ describe('failures', () => {
     expect(capture.getPhase()).toBe('armed');
   });
 
+  test('does not report a slow save as failed', async () => {
+    const capture = startCaptureActor();
+    capture.shots.savePhoto = delayCall(capture.shots.savePhoto, 20_000);
+
+    capture.pressShutter();
+    await jest.runAllTimersAsync();
+
+    expect(capture.getNotices()).toEqual(['saveDelayed']);
+  });
+
   test('saves a photo that arrives after the timeout', async () => {
     const capture = startCaptureActor();
     capture.camera.takePhoto = delayCall(capture.camera.takePhoto, 20_000);

@@ -120,7 +120,7 @@ export const captureMachine = captureSetup.createMachine({
               actions: { type: 'storeSaveResults', params: ({ event }) => event.output },
             },
           },
-          after: { operationTimeout: { target: '#capture.armed', actions: 'storeFailure' } },
+          after: { operationTimeout: { target: '#capture.armed', actions: 'storeSaveDelay' } },
         },
       },
     },
@@ -178,7 +178,13 @@ export const captureMachine = captureSetup.createMachine({
           actions: { type: 'storeSaveResults', params: ({ event }) => [event.result] },
         },
       },
-      after: { operationTimeout: { target: 'armed', actions: 'storeFailure' } },
+      after: {
+        operationTimeout: [
+          // The timeout also counts the time for which iOS suspends the app and its save.
+          { guard: 'isInterrupted', target: 'armed', actions: 'storeSaveDelay' },
+          { target: 'armed', actions: 'storeFailure' },
+        ],
+      },
     },
 
     cooldown: {

@@ -198,6 +198,17 @@ describe('failures', () => {
     expect(capture.savedShots).toMatchObject([{ durationSec: 0 }]);
   });
 
+  test('does not report a save that waits for the foreground as failed', async () => {
+    const capture = await startRecording();
+    capture.shots.saveRecording = delayCall(capture.shots.saveRecording, 60_000);
+    capture.setCameraRunning(false);
+    await jest.advanceTimersByTimeAsync(59_000);
+
+    capture.setCameraRunning(true);
+
+    expect(capture.getNotices()).toEqual(['saveDelayed']);
+  });
+
   test('saves the video when the machine itself is stopped', async () => {
     const capture = await startRecording();
 

@@ -86,6 +86,7 @@ export const captureSetup = setup({
     areEyesOpen: ({ context }) => !context.hasClosedEyes,
     isBurstComplete: ({ context }) =>
       context.isBurstCancelled || context.pendingSaves.length >= context.request.photoCount,
+    isInterrupted: ({ context }) => context.notice === 'interrupted',
     hasNoSavedShots: ({ context }) => context.savedShots.length === 0,
   },
   actions: {
@@ -97,6 +98,7 @@ export const captureSetup = setup({
       ),
     ),
     storeFailure: assign({ notice: 'saveFailed' }),
+    storeSaveDelay: assign({ notice: 'saveDelayed' }),
     storeEndReason: assign(({ event }) =>
       event.type === 'recordingEnded' && event.reason !== 'stopped' ? { notice: event.reason } : {},
     ),

@@ -22,7 +22,8 @@ export interface CaptureActorInput {
 }
 
 /** A failure, or the reason for an automatic stop. The user is told when the camera re-arms. */
-export type CaptureNotice = 'saveFailed' | 'storageFull' | Exclude<RecordingEndReason, 'stopped'>;
+export type CaptureNotice =
+  'saveFailed' | 'saveDelayed' | 'storageFull' | Exclude<RecordingEndReason, 'stopped'>;
 
 export interface CaptureMachineInput {
   dependencies: CaptureDependencies;

@@ -6,6 +6,7 @@ import { getEnabledGestures, getVideoStopGestures } from '../../../domain/trigge
 import { usePermission } from '../../../state/permissions/usePermission';
 import { Fade } from '../../../ui/Fade';
 import { Icon } from '../../../ui/Icon';
+import { maxFontScales } from '../../../ui/theme';
 import { TRIGGER_GLYPHS } from '../../../ui/triggerGlyphs';
 import { TRIGGER_LABELS } from '../../../ui/triggerLabels';
 import { getBoxStyle, LEADING_ALIGNMENTS } from '../cameraLayout';
@@ -50,7 +51,11 @@ function NoSoundIndicator(): ReactElement {
   return (
     <Chip style={styles.noSound}>
       <Icon glyph={MicOff} size={20} />
-      <ChipText variant="label" style={styles.shrinkable}>
+      <ChipText
+        variant="label"
+        maxFontSizeMultiplier={maxFontScales.fixed}
+        style={styles.shrinkable}
+      >
         No sound
       </ChipText>
     </Chip>

@@ -1,5 +1,6 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ToastContent } from '../../../ui/Toast';
@@ -11,6 +12,12 @@ export const NOTICE_TOASTS: Record<CaptureNotice, ToastContent & { isFailure: bo
     title: 'Not saved',
     message: 'Something went wrong. Try again.',
     isFailure: true,
+  },
+  saveDelayed: {
+    glyph: Hourglass,
+    title: 'Still saving',
+    message: 'Check the Gallery in a moment.',
+    isFailure: false,
   },
   storageFull: {
     glyph: HardDrive,

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { getCaptureStartGestures } from '../../../domain/triggerBindings';
 import { usePermission, type Permission } from '../../../state/permissions/usePermission';
 import { useStores } from '../../../state/StoresContext';
+import type { CapturePhase } from '../capture/captureView';
 import { useAnnouncement } from '../guidance/useAnnouncement';
 import type { ViewfinderState } from '../ViewfinderState';
 import type { BannerAction, BannerProps } from './Banner';
@@ -63,9 +64,12 @@ function useBannerCandidates({ view, session, detection }: ViewfinderState): Ban
 /** The banners that concern a recording in progress. The others wait until the camera re-arms. */
 const RECORDING_BANNER_IDS: BannerId[] = ['visionFailed', 'microphoneFailed', 'silentRecording'];
 
+function isVisibleInPhase(id: BannerId, phase: CapturePhase): boolean {
+  return phase === 'armed' || (phase === 'recording' && RECORDING_BANNER_IDS.includes(id));
+}
+
 /** Returns the banner to show. A dismissed one returns when its cause ends and occurs again. */
 export function useBanner(state: ViewfinderState): BannerProps | null {
-  const { phase } = state.view;
   const [dismissedIds, setDismissedIds] = useState<BannerId[]>([]);
   const candidates = useBannerCandidates(state).filter(({ applies }) => applies);
 
@@ -73,12 +77,15 @@ export function useBanner(state: ViewfinderState): BannerProps | null {
   if (currentIds.length < dismissedIds.length) setDismissedIds(currentIds);
 
   const banner = candidates.find(({ id }) => !dismissedIds.includes(id));
-  const text = banner ? BANNER_TEXTS[banner.id] : null;
-  useAnnouncement(text && `${text.title}. ${text.message}`);
+  const visibleBanner = banner && isVisibleInPhase(banner.id, state.view.phase) ? banner : null;
 
-  if (!banner || !text) return null;
-  const isVisible =
-    phase === 'armed' || (phase === 'recording' && RECORDING_BANNER_IDS.includes(banner.id));
-  const onDismiss = (): void => setDismissedIds([...dismissedIds, banner.id]);
-  return isVisible ? { ...text, action: banner.action, onDismiss } : null;
+  // A banner is hidden during each capture, and is not announced again afterwards.
+  const [announcedId, setAnnouncedId] = useState<BannerId>();
+  if (banner?.id !== announcedId && (visibleBanner || !banner)) setAnnouncedId(banner?.id);
+  const announcedText = announcedId && BANNER_TEXTS[announcedId];
+  useAnnouncement(announcedText ? `${announcedText.title}. ${announcedText.message}` : null);
+
+  if (!visibleBanner) return null;
+  const { id, action } = visibleBanner;
+  return { ...BANNER_TEXTS[id], action, onDismiss: () => setDismissedIds([...dismissedIds, id]) };
 }

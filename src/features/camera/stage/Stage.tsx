@@ -1,18 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import PersonStanding from 'lucide-react-native/icons/person-standing';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Box } from '../../../domain/geometry';
+import { StyleSheet, View } from 'react-native';
 import { getVideoStopGestures } from '../../../domain/triggerBindings';
 import { Fade } from '../../../ui/Fade';
 import { Toast, useToast } from '../../../ui/Toast';
-import {
-  getBoxStyle,
-  LEADING_ALIGNMENTS,
-  ROW_GAP,
-  ROW_HEIGHT,
-  type CameraLayout,
-} from '../cameraLayout';
+import { getBoxStyle, LEADING_ALIGNMENTS } from '../cameraLayout';
 import { HintCard } from '../guidance/HintCard';
 import { SceneHint } from '../guidance/SceneHint';
 import { Banner } from '../notices/Banner';
@@ -22,18 +15,7 @@ import type { ViewfinderState } from '../ViewfinderState';
 import { CountdownDigit } from './CountdownDigit';
 import { HoldRing } from './HoldRing';
 import { RecordingTimer } from './RecordingTimer';
-
-/** Aligns a large element in `box`, and keeps it upright under rotation lock. */
-function getElementStyle(layout: CameraLayout, box: Box, isCentered = false): ViewStyle {
-  const { controlEdge, contentRotation } = layout;
-  const isAboveShutter = controlEdge === 'bottom' && contentRotation === 0 && !isCentered;
-  return {
-    ...getBoxStyle(box),
-    alignItems: LEADING_ALIGNMENTS[controlEdge],
-    justifyContent: isAboveShutter ? 'flex-end' : 'center',
-    transform: [{ rotate: `${contentRotation}deg` }],
-  };
-}
+import { getBoxAboveModeRow, getElementStyle } from './stageLayout';
 
 /** The space between the chips and the controls: one large element, a banner and a toast. */
 export function Stage(state: ViewfinderState): ReactElement {
@@ -42,41 +24,39 @@ export function Stage(state: ViewfinderState): ReactElement {
   const [toast, showToast] = useToast();
 
   useEffect(() => {
+    // The copy restarts the toast's timer when the same notice repeats.
     const subscription = actor.on('noticeRaised', ({ notice }) =>
       showToast({ ...NOTICE_TOASTS[notice] }),
     );
     return () => subscription.unsubscribe();
   }, [actor, showToast]);
 
-  const { stage, preview, isScreenLightOn } = layout;
-  const aboveModeRow = { ...stage, height: stage.height - ROW_HEIGHT - ROW_GAP };
-  const insidePreview = layout.screen.isLandscape
-    ? { ...preview, x: preview.x + 24, width: preview.width - 48 }
-    : { ...stage, y: preview.y + ROW_GAP, height: preview.height - 2 * ROW_GAP };
-  const elementBox = isScreenLightOn ? insidePreview : stage;
-  const elementStyle = getElementStyle(layout, elementBox);
-  const hintBox = hasModeRow && !isScreenLightOn ? aboveModeRow : elementBox;
-
+  // A short screen has no room for both a banner and a large element. The banner gives way when the
+  // user is too far away to read it.
+  const { isCompact, isLandscape } = layout.screen;
+  const isUserAway = hold !== null || hint?.type === 'noSubject' || hint?.type === 'tooFar';
+  const visibleBanner = isCompact && isUserAway ? null : banner;
   const isWaiting = view.phase === 'armed' && !hold;
-  const visibleToast = isWaiting ? toast : null;
-  // A short screen has room for a banner or a hint, but not for both.
-  const hasRoomForHint = isWaiting && !toast && !(banner && layout.screen.isCompact);
-  const visibleHint = hasRoomForHint ? hint : null;
-  const isHintCentered = visibleHint?.type === 'noSubject' && !banner;
+  const visibleHint = isWaiting && !toast && !(isCompact && visibleBanner) ? hint : null;
+  const isHintCentered = visibleHint?.type === 'noSubject' && !visibleBanner;
+  const hasTimer = view.phase === 'recording' && !hold && !(isLandscape && visibleBanner);
+
   const [stopGesture = null] = getVideoStopGestures(view.bindings);
+  const elementStyle = getElementStyle(layout);
+  const alignItems = LEADING_ALIGNMENTS[layout.controlEdge];
 
   return (
     <>
-      <Fade style={getElementStyle(layout, hintBox, true)}>
+      <Fade style={getElementStyle(layout, { hasModeRow, isCentered: true })}>
         {visibleHint && isHintCentered && <SceneHint hint={visibleHint} />}
       </Fade>
-      <Fade style={getElementStyle(layout, hintBox)}>
+      <Fade style={getElementStyle(layout, { hasModeRow })}>
         {visibleHint && !isHintCentered && <SceneHint hint={visibleHint} />}
       </Fade>
       <Fade style={elementStyle}>
         {hold && <HoldRing gesture={hold.gesture} readings={detection.readings} />}
       </Fade>
-      <Fade style={getElementStyle(layout, elementBox, isScreenLightOn)}>
+      <Fade style={getElementStyle(layout, { isCentered: layout.isScreenLightOn })}>
         {view.phase === 'countdown' && (
           <CountdownDigit remainingSec={view.remainingSec} layout={layout} />
         )}
@@ -90,13 +70,11 @@ export function Stage(state: ViewfinderState): ReactElement {
         )}
       </Fade>
       <Fade style={elementStyle}>
-        {view.phase === 'recording' && !hold && (
-          <RecordingTimer elapsedSec={view.elapsedSec} stopGesture={stopGesture} />
-        )}
+        {hasTimer && <RecordingTimer elapsedSec={view.elapsedSec} stopGesture={stopGesture} />}
       </Fade>
-      <View style={[getBoxStyle(aboveModeRow), styles.notices]}>
-        <Fade style={styles.notice}>{banner && <Banner {...banner} />}</Fade>
-        <Toast content={visibleToast} isLarge style={[styles.notice, styles.toast]} />
+      <View style={[getBoxStyle(getBoxAboveModeRow(layout)), styles.notices, { alignItems }]}>
+        <Fade style={styles.notice}>{visibleBanner && <Banner {...visibleBanner} />}</Fade>
+        <Toast content={isWaiting ? toast : null} isLarge style={[styles.notice, styles.toast]} />
       </View>
     </>
   );
