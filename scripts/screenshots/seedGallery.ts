@@ -33,7 +33,7 @@ export async function seedGallery(phone: PhoneDriver, shots: Shot[]): Promise<vo
   const { page } = phone;
   await phone.seedServices({});
   await page.evaluate(() => {
-    window.preview.services.videoPlayer.VideoView = () => null;
+    window.preview.services.videoPlayer = { VideoView: () => null };
   });
 
   const database: Parameters<typeof insertShot>[0] = {

@@ -21,11 +21,11 @@ interface EmptyStateProps {
 
 /** Fills its parent with an explanation of why there is nothing to show. */
 export function EmptyState({ glyph, title, message, children }: EmptyStateProps): ReactElement {
-  const { isLandscape } = useScreenLayout();
+  const { isLandscape, isLargeText } = useScreenLayout();
   const hasMessage = message !== undefined;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {!isLandscape && (
+      {!isLandscape && !isLargeText && (
         <View aria-hidden style={styles.frame}>
           <Svg width={FRAME_SIZE} height={FRAME_SIZE} style={StyleSheet.absoluteFill}>
             <Path

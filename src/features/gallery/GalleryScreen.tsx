@@ -7,7 +7,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useStores } from '../../state/StoresContext';
 import { ScreenToast } from '../../ui/ScreenToast';
 import { useTabBarVariant } from '../../ui/TabBarContext';
-import { colors } from '../../ui/theme';
+import { colors, MIN_TARGET_SIZE } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { useScreenLayout } from '../../ui/useScreenLayout';
 import { DeleteSheet } from './actions/DeleteSheet';
@@ -33,6 +33,8 @@ export function GalleryScreen(): ReactElement {
   const feed = useGalleryFeed(selectedTrigger);
   const { status, trigger, shots } = useStore(feed.state);
   const hasTiles = status === 'loaded' && shots.length > 0;
+  // Balances the chips, so that both empty states are at the same height.
+  const messageInset = tabBarHeight + (hasShots ? MIN_TARGET_SIZE : 0);
   const [toast, showToast] = useToast();
   const selection = useSelection();
   const actions = useShotActions(showToast, selection.endSelection);
@@ -55,7 +57,7 @@ export function GalleryScreen(): ReactElement {
         aria-hidden={actions.shotsToDelete !== null}
         style={[
           styles.fill,
-          { paddingTop: insets.top, paddingBottom: hasTiles ? 0 : tabBarHeight },
+          { paddingTop: insets.top, paddingBottom: hasTiles ? 0 : messageInset },
         ]}
       >
         <GalleryHeader selection={selection} canSelect={hasTiles} />

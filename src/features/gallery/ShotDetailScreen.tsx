@@ -22,7 +22,7 @@ export function ShotDetailScreen(): ReactElement {
   const navigation = useNavigation();
   const { shotId, trigger } = useRoute<ShotDetailRoute>().params;
   const { announce } = useServices().accessibility;
-  const { insets } = useScreenLayout();
+  const { insets, isLandscape } = useScreenLayout();
   const shotWindow = useShotWindow(shotId, trigger);
   const [toast, showToast] = useToast();
   const actions = useShotActions(showToast);
@@ -35,7 +35,8 @@ export function ShotDetailScreen(): ReactElement {
   }, [shouldClose, navigation]);
 
   return (
-    <View onAccessibilityEscape={closeScreen} style={styles.screen}>
+    // A flattened view would not receive the escape gesture.
+    <View collapsable={false} onAccessibilityEscape={closeScreen} style={styles.screen}>
       {shotWindow.status === 'loaded' ? (
         <ShotDetailLayout shotWindow={shotWindow} actions={actions} onClose={closeScreen} />
       ) : (
@@ -47,7 +48,7 @@ export function ShotDetailScreen(): ReactElement {
       {shotWindow.status === 'empty' && <EmptyState glyph={Images} title="No more shots." />}
       <ScreenToast
         content={toast}
-        bottomOffset={insets.bottom + BUTTON_ROW_HEIGHT}
+        bottomOffset={insets.bottom + (isLandscape ? 0 : BUTTON_ROW_HEIGHT)}
         onAnnounce={announce}
       />
       <DeleteSheet actions={actions} />

@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { useStore } from 'zustand';
 import { useStores } from '../../state/StoresContext';
 import { useToast } from '../../ui/Toast';
 
@@ -10,19 +11,15 @@ const WRITE_FAILURE_TOAST = {
   message: 'They apply until you close the app. Free up some space.',
 };
 
-/** `useToast`, which also reports each failed write of the settings while the screen is focused. */
+/** `useToast`, which also reports unsaved settings: when a write fails, and on each later focus. */
 export function useSettingsToast(): ReturnType<typeof useToast> {
-  const { state } = useStores().settings;
+  const hasWriteFailed = useStore(useStores().settings.state, (state) => state.hasWriteFailed);
   const [toast, showToast] = useToast();
 
   useFocusEffect(
     useCallback(() => {
-      function reportWriteFailure(): void {
-        if (state.getState().hasWriteFailed) showToast(WRITE_FAILURE_TOAST);
-      }
-      reportWriteFailure();
-      return state.subscribe(reportWriteFailure);
-    }, [state, showToast]),
+      if (hasWriteFailed) showToast(WRITE_FAILURE_TOAST);
+    }, [hasWriteFailed, showToast]),
   );
 
   return [toast, showToast];

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -3 },
   name: { flex: 1 },
   pricePlaceholder: { width: 68, height: 20, borderRadius: 6, backgroundColor: colors.border },
   periodPlaceholder: {

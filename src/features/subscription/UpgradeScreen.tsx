@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../services/ServicesContext';
 import { useRestorePurchases } from '../../state/entitlement/useRestorePurchases';
@@ -24,7 +24,6 @@ export function UpgradeScreen(): ReactElement {
   const navigation = useNavigation();
   const { announce } = useServices().accessibility;
   const { insets, isCompact, isLargeText } = useScreenLayout();
-  const [footerHeight, setFooterHeight] = useState(0);
   const [toast, showToast] = useToast();
   const flow = useUpgradeFlow();
   const { isRestoring, restorePurchases } = useRestorePurchases((outcome) =>
@@ -44,45 +43,53 @@ export function UpgradeScreen(): ReactElement {
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={isLargeText && styles.belowCloseButton}
+        contentContainerStyle={[styles.content, !isLargeText && styles.besideCloseButton]}
+      >
         {!isCompact && !isLargeText && <UpgradeArtwork />}
         <AppText variant="label" weight="semiBold" color="accent" isCentered>
           Premium
         </AppText>
         <AppText role="heading" variant="largeTitle" isCentered style={styles.title}>
-          Do more, hands-free
+          Do more,{isLargeText ? '\n' : ' '}hands-free
         </AppText>
         <BenefitList />
         {!hasNotice && <PlanPicker flow={flow} />}
         {isLargeText && renewalTerms}
       </ScrollView>
-      <View
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: insets.bottom }]}
-      >
+      <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
         {hasNotice && <PurchaseNotice status={status} />}
-        <View style={styles.button}>
+        <View style={[styles.button, isLargeText && toast && styles.behindToast]}>
           <PurchaseButton
             flow={flow}
             isRestoring={isRestoring}
             onDone={() => navigation.goBack()}
           />
         </View>
-        {!isLargeText && renewalTerms}
+        {!isLargeText && <View style={toast && styles.behindToast}>{renewalTerms}</View>}
       </View>
       <View style={[styles.closeButton, { top: insets.top + 4 }]}>
         <IconButton glyph={X} label="Close" onPress={() => navigation.goBack()} />
       </View>
-      <ScreenToast content={toast} bottomOffset={footerHeight} onAnnounce={announce} />
+      <ScreenToast
+        content={toast}
+        bottomOffset={insets.bottom - margins.list}
+        onAnnounce={announce}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, paddingTop: 35, paddingHorizontal: margins.list },
+  content: { flexGrow: 1, paddingHorizontal: margins.list },
+  besideCloseButton: { paddingTop: 35 },
+  belowCloseButton: { marginTop: 56 },
   title: { marginTop: 4 },
   footer: { paddingHorizontal: margins.list },
   button: { marginTop: 12 },
+  behindToast: { opacity: 0, pointerEvents: 'none' },
   closeButton: { position: 'absolute', left: margins.list },
 });

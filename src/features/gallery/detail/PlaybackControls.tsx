@@ -14,6 +14,7 @@ import { MediaBar } from './MediaBar';
 import type { Playback } from './usePlayback';
 
 const SEEK_STEP_SEC = 5;
+const ICON_SIZE = 20;
 
 function TimeLabel({ timeSec }: { timeSec: number }): ReactElement {
   return (
@@ -38,7 +39,7 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactEle
         onPress={playback.togglePlaying}
         style={styles.button}
       >
-        <Icon glyph={isPlaying ? Pause : Play} size={18} isFilled />
+        <Icon glyph={isPlaying ? Pause : Play} size={ICON_SIZE} isFilled />
       </PressableScale>
       <TimeLabel timeSec={positionSec} />
       <View style={styles.scrubber}>
@@ -59,18 +60,13 @@ export function PlaybackControls({ playback }: { playback: Playback }): ReactEle
         onPress={playback.toggleMuted}
         style={styles.button}
       >
-        <Icon glyph={isMuted ? VolumeX : Volume2} size={20} />
+        <Icon glyph={isMuted ? VolumeX : Volume2} size={ICON_SIZE} />
       </PressableScale>
     </MediaBar>
   );
 }
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: { padding: (MIN_TARGET_SIZE - ICON_SIZE) / 2 },
   scrubber: { flex: 1, marginHorizontal: 12 },
 });

@@ -37,7 +37,14 @@ export function ShotFacts({ shot }: { shot: Shot }): ReactElement {
             </AppText>
             <View style={styles.value}>
               {glyph && <Icon glyph={glyph} size={20} color="accent" />}
-              <AppText variant="headline">{value}</AppText>
+              <AppText
+                variant="headline"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.valueText}
+              >
+                {value}
+              </AppText>
             </View>
           </View>
         </Fragment>
@@ -48,9 +55,9 @@ export function ShotFacts({ shot }: { shot: Shot }): ReactElement {
 
 const styles = StyleSheet.create({
   facts: { paddingHorizontal: 8 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8 },
+  row: { flexDirection: 'row', justifyContent: 'space-between', gap: 6 },
   separator: { minWidth: 1, minHeight: 1, backgroundColor: colors.border },
-  fact: { gap: 4 },
+  fact: { flexShrink: 1, gap: 4 },
   stackedFact: {
     minHeight: 48,
     flexDirection: 'row',
@@ -61,4 +68,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   value: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  valueText: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import type { Size } from '../../../domain/geometry';
 import type { Shot } from '../../../domain/shot';
 import { useServices } from '../../../services/ServicesContext';
 import { EmptyState } from '../../../ui/EmptyState';
+import { useScreenLayout } from '../../../ui/useScreenLayout';
 import { LibraryNotice } from './LibraryNotice';
 import { PhotoView } from './PhotoView';
 import { VideoPlayback } from './VideoPlayback';
@@ -17,7 +18,7 @@ function UnreadableShot({ shot }: { shot: Shot }): ReactElement {
   return (
     <EmptyState
       glyph={shot.kind === 'photo' ? ImageOff : VideoOff}
-      title={`Can’t open this ${shot.kind}`}
+      title={`Can’t open ${shot.kind}`}
       message={`Its file is missing or damaged. ${nextStep}`}
     />
   );
@@ -35,6 +36,7 @@ export function ShotPage({ shot, isCurrent, ...zoomProps }: ShotPageProps): Reac
   const { fileStorage, system } = useServices();
   const [isUnreadable, setIsUnreadable] = useState(false);
   const handleError = (): void => setIsUnreadable(true);
+  const { isLandscape } = useScreenLayout();
   const isVideo = shot.kind === 'video';
 
   useEffect(() => {
@@ -49,7 +51,10 @@ export function ShotPage({ shot, isCurrent, ...zoomProps }: ShotPageProps): Reac
   if (isUnreadable) return <UnreadableShot shot={shot} />;
   return (
     <>
-      {!isVideo && <PhotoView shot={shot} onError={handleError} {...zoomProps} />}
+      {/* The key resets the zoom when the phone rotates. */}
+      {!isVideo && (
+        <PhotoView key={String(isLandscape)} shot={shot} onError={handleError} {...zoomProps} />
+      )}
       {isVideo && shot.thumbnailFileName !== null && (
         <Image
           source={{ uri: fileStorage.getUri(shot.thumbnailFileName) }}

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -16,24 +16,18 @@ interface ZoomableViewProps {
   /** The size of what `children` fit into the viewport. Only its aspect ratio matters. */
   contentSize: Size;
   viewportSize: Size;
+  isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
   children: ReactNode;
 }
 
 /** Zooms with a pinch or a double tap, and pans while zoomed. */
 export function ZoomableView(props: ZoomableViewProps): ReactElement {
-  const { contentSize, viewportSize, onZoomChange, children } = props;
+  const { contentSize, viewportSize, isZoomed, onZoomChange, children } = props;
   const { isReduceMotionEnabled } = useAppearance();
-  const [isZoomed, setIsZoomed] = useState(false);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-
-  useEffect(() => {
-    if (!isZoomed) return;
-    onZoomChange(true);
-    return () => onZoomChange(false);
-  }, [isZoomed, onZoomChange]);
 
   const getZoom = (): Zoom => {
     'worklet';
@@ -51,7 +45,7 @@ export function ZoomableView(props: ZoomableViewProps): ReactElement {
     'worklet';
     const target = constrainZoom(zoom, contentSize, viewportSize);
     setZoom(target, !isReduceMotionEnabled);
-    scheduleOnRN(setIsZoomed, target.scale > 1);
+    scheduleOnRN(onZoomChange, target.scale > 1);
   };
 
   const pinchGesture = Gesture.Pinch()

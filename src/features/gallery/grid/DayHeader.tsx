@@ -41,11 +41,11 @@ export function DayHeader({ day, selection, onSelectDay }: DayHeaderProps): Reac
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: MIN_TARGET_SIZE + 6,
+    minHeight: MIN_TARGET_SIZE + 4,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,
-    paddingTop: 6,
+    paddingTop: 4,
     paddingHorizontal: margins.list,
   },
   title: { flex: 1 },

@@ -19,7 +19,7 @@ export function FilterChips({ selectedTrigger, onSelect }: FilterChipsProps): Re
     <ScrollView
       horizontal
       role="radiogroup"
-      aria-label="Filter by trigger"
+
       showsHorizontalScrollIndicator={false}
       scrollsToTop={false}
       style={styles.row}
@@ -52,7 +52,7 @@ export function FilterChips({ selectedTrigger, onSelect }: FilterChipsProps): Re
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
+  row: { flexGrow: 0, flexShrink: 0, marginBottom: 4 },
   chips: { gap: 8, paddingHorizontal: margins.list },
   target: { height: MIN_TARGET_SIZE, justifyContent: 'center' },
   chip: {
