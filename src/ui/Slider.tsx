@@ -92,7 +92,12 @@ export function Slider(props: SliderProps): ReactElement {
           </View>
         </View>
         <Animated.View
-          style={[styles.thumb, { width: thumbSize, height: thumbSize }, thumbStyle]}
+          style={[
+            styles.thumb,
+            stopCount > 0 && styles.thumbGap,
+            { width: thumbSize, height: thumbSize },
+            thumbStyle,
+          ]}
         />
       </View>
     </GestureDetector>
@@ -110,6 +115,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.textSecondary,
   },
+  thumbGap: { boxShadow: `0 0 0 3px ${colors.surface}` },
   filledStop: { backgroundColor: colors.textInverse },
   thumb: { position: 'absolute', borderRadius: radii.full, backgroundColor: colors.textPrimary },
 });

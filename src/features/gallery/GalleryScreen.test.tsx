@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createShot, createShots } from '../../../test/fakes/shots';
 import {
   advanceTimers,
@@ -174,6 +175,19 @@ describe('selection', () => {
     await pressControl('Select all');
 
     expect(screen.getByText('200 selected')).toBeOnTheScreen();
+  });
+
+  test("ends with Android's back button", async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderGallery(SHOTS);
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await pressControl('Select');
+    platform.restore();
+
+    const [, pressBack] = addBackListener.mock.lastCall;
+    act(() => void pressBack());
+
+    expect(screen.getByRole('button', { name: 'Select' })).toBeOnTheScreen();
   });
 
   test('is emptied by a change of filter', async () => {

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Shot } from '../../domain/shot';
 import { useServices } from '../../services/ServicesContext';
+import { getThumbnailSource } from '../../state/shots/shotSources';
 import { Icon } from '../../ui/Icon';
 import { colors } from '../../ui/theme';
 
@@ -16,20 +17,20 @@ interface ShotThumbnailProps {
 export function ShotThumbnail({ shot, style }: ShotThumbnailProps): ReactElement {
   const { fileStorage } = useServices();
   // The grid recycles this component, so the failure is tied to the file.
-  const [failedFileName, setFailedFileName] = useState<string | null>(null);
-  const fileName = shot.thumbnailFileName ?? (shot.kind === 'photo' ? shot.fileName : null);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const source = getThumbnailSource(shot, fileStorage);
 
   return (
     <View style={[styles.frame, style]}>
-      {fileName === null || fileName === failedFileName ? (
+      {source === null || source.uri === failedUri ? (
         <Icon glyph={shot.kind === 'photo' ? ImageOff : Video} size={28} color="outline" />
       ) : (
         <Image
-          source={{ uri: fileStorage.getUri(fileName) }}
-          recyclingKey={fileName}
+          source={source}
+          recyclingKey={source.uri}
           // A disk cache would keep a copy after the shot is deleted.
           cachePolicy="memory"
-          onError={() => setFailedFileName(fileName)}
+          onError={() => setFailedUri(source.uri)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -3,7 +3,7 @@ import { PLANS, PRODUCT_IDS, type Plan } from '../../domain/entitlement';
 import type { StoreTransaction, SubscriptionStore } from '../../services/subscriptionStore';
 
 /** Covers the connection and the query together. The store's own sheets have no timeout. */
-export const STORE_TIMEOUT_MS = 15_000;
+const STORE_TIMEOUT_MS = 15_000;
 
 export interface PlanOffer {
   plan: Plan;

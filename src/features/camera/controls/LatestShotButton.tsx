@@ -11,7 +11,7 @@ import { Overlay } from '../../../ui/Overlay';
 import { PressableScale } from '../../../ui/PressableScale';
 import { colors, radii } from '../../../ui/theme';
 import { THUMBNAIL_SIZE } from '../cameraLayout';
-import { getThumbnailSource } from '../shotSources';
+import { getThumbnailSource } from '../../../state/shots/shotSources';
 
 export function LatestShotButton(): ReactElement {
   const navigation = useNavigation();

@@ -21,7 +21,7 @@ import {
   type ColorName,
 } from '../../../ui/theme';
 import { COOLDOWN_MS } from '../capture/captureSetup';
-import { getThumbnailSource } from '../shotSources';
+import { getThumbnailSource } from '../../../state/shots/shotSources';
 
 const BAR_WIDTH = 240;
 

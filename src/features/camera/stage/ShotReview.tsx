@@ -9,7 +9,7 @@ import { createTiming, timings } from '../../../ui/motion';
 import { colors, radii } from '../../../ui/theme';
 import { getBoxStyle, getThumbnailBox, type CameraLayout } from '../cameraLayout';
 import { COOLDOWN_MS } from '../capture/captureSetup';
-import { getStillSource, getThumbnailSource } from '../shotSources';
+import { getStillSource, getThumbnailSource } from '../../../state/shots/shotSources';
 import { computeReviewLayout } from './reviewLayout';
 import { ReviewSummary } from './ReviewSummary';
 
