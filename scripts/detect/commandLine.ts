@@ -9,7 +9,7 @@ export function getErrorMessage(error: unknown): string {
 
 /** `npm run` starts a script in the project directory, and records the caller's in `INIT_CWD`. */
 export function resolveArgumentPath(argument: string): string {
-  return path.resolve(process.env.INIT_CWD ?? '', argument);
+  return path.resolve(String(process.env.INIT_CWD ?? ''), argument);
 }
 
 export function parseInteger(name: string, text: string, minimum: number, maximum: number): number {

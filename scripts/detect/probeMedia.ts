@@ -13,6 +13,7 @@ interface ProbeOutput {
     index: number;
     codec_type: string;
     sample_rate?: string;
+    nb_frames?: string;
     disposition: { attached_pic: number };
   }[];
 }
@@ -60,7 +61,7 @@ export async function probeMedia(filePath: string): Promise<MediaSources> {
   return {
     video: video && {
       inputArguments: [...fileArguments, '-map', `0:${video.index}`],
-      isImage: /^image2$|_pipe$/.test(format.format_name),
+      isImage: video.nb_frames === '1' || /^image2$|_pipe$/.test(format.format_name),
     },
     audio: audio && {
       inputArguments: [...fileArguments, '-map', `0:${audio.index}`],

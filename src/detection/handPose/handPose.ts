@@ -14,7 +14,7 @@ const OPEN_PALM = {
   /** Counting to four folds the thumb over the palm. */
   thumbSpread: { limit: 0, ideal: 0.15 },
   /** In an OK sign, the thumb touches the index finger. */
-  pinchGap: { limit: 0.4, ideal: 0.55 },
+  pinchGap: { limit: 0.55, ideal: 0.7 },
 };
 
 const THUMBS_UP = {

@@ -21,8 +21,12 @@ const FACE_DETECTOR: DetectorLayout = {
   // Low, because distant faces score low and the landmark model confirms each detection.
   minScore: 0.35,
 };
-/** Faces measure 14 to 35. Knuckles, prints and hair measure up to 9, and could stay tracked. */
-const CONFIRMED_PRESENCE_LOGIT = 11;
+/**
+ * Knuckles, prints and hair reach a presence logit of 9 and would stay tracked, but the detector
+ * scores them low. Faces measure 14 to 35, and less in a dim, noisy frame.
+ */
+const CONFIRMED_PRESENCE_LOGIT = { weakDetection: 11, strongDetection: 4 };
+const STRONG_DETECTOR_SCORE = 0.6;
 /** A covered or turned face can fail the landmark model. At this score it still locates a person. */
 const MIN_UNCONFIRMED_SCORE = 0.5;
 
@@ -45,6 +49,7 @@ export interface FaceTrack {
   observation: FaceObservation | null;
   /** Whether the landmark model has been certain of this face at least once. */
   isConfirmed: boolean;
+  detectorScore: number;
   eyeHistories: [number[], number[]];
   measuredAtMs: number;
   seenAtMs: number;
@@ -76,7 +81,9 @@ function measureTrack(analysis: FrameAnalysis, track: FaceTrack): void {
 
   track.region = face.region;
   track.widthPixels = face.widthPixels;
-  if (face.presenceLogit >= CONFIRMED_PRESENCE_LOGIT) {
+  const evidence =
+    track.detectorScore >= STRONG_DETECTOR_SCORE ? 'strongDetection' : 'weakDetection';
+  if (face.presenceLogit >= CONFIRMED_PRESENCE_LOGIT[evidence]) {
     track.isConfirmed = true;
     track.seenAtMs = analysis.timestampMs;
   }
@@ -103,6 +110,7 @@ function createTrack(analysis: FrameAnalysis, detection: Detection): FaceTrack {
     widthPixels: detection.side,
     observation: null,
     isConfirmed: false,
+    detectorScore: detection.score,
     eyeHistories: [[], []],
     measuredAtMs: analysis.timestampMs,
     seenAtMs: analysis.timestampMs,
@@ -138,6 +146,7 @@ export function searchFaces(analysis: FrameAnalysis, tracks: FaceTrack[], region
     const knownTrack = tracks.find((track) => isSameFace(track, detection));
     if (knownTrack?.observation === null) {
       knownTrack.region = getDetectionRegion(detection);
+      knownTrack.detectorScore = detection.score;
       knownTrack.seenAtMs = analysis.timestampMs;
       measureTrack(analysis, knownTrack);
     } else if (!knownTrack && tracks.length < MAX_TRACK_COUNT) {
