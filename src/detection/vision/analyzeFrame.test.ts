@@ -83,6 +83,15 @@ test('a raised hand fires an open palm', () => {
   expect(detectGestures(analyzeScene('open-palm', 12))).toEqual(['openPalm']);
 });
 
+test('finds the palm in a dim frame', () => {
+  const frame = readDemoScene(skia, 'open-palm');
+  const pixels = frame.pixels.map((value, index) => (index % 4 === 3 ? value : value / 3));
+
+  expect(detectGestures(analyzeRepeatedly(context, { ...frame, pixels }, 12))).toEqual([
+    'openPalm',
+  ]);
+});
+
 test('finds six faces and the palm of one of them', () => {
   const frame = createGroupFrame(skia, [...createNeutralPoses(5), 'open-palm']);
 

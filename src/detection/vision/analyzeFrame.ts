@@ -1,7 +1,7 @@
 'worklet';
 
 import type { FrameObservation } from '../../domain/observation';
-import { measureBrightness } from './brightness';
+import { getHandBlurSigma, measureBrightness } from './brightness';
 import { getFaceObservations, updateFaceTracks } from './faceTracker';
 import type { VisionFrame } from './frame';
 import type { FrameAnalysis } from './frameAnalysis';
@@ -52,21 +52,24 @@ export function analyzeFrame(
   const { timestampMs } = frame;
   state.timestampMs = timestampMs;
 
-  const analysis: FrameAnalysis = {
-    image: createFrameImage(context.renderer, frame),
-    frameSize: state.frameSize,
-    timestampMs,
-    models: context.models,
-    createTrackId: () => context.nextTrackId++,
-  };
+  const image = createFrameImage(context.renderer, frame);
   try {
+    const brightness = measureBrightness(image, state.frameSize);
+    const analysis: FrameAnalysis = {
+      image,
+      frameSize: state.frameSize,
+      timestampMs,
+      handBlurSigma: getHandBlurSigma(brightness),
+      models: context.models,
+      createTrackId: () => context.nextTrackId++,
+    };
     state.faceTracks = updateFaceTracks(analysis, state.faceTracks);
     state.handTracks = isHandDetectionEnabled ? updateHandTracks(analysis, state.handTracks) : [];
     runNextSearch(analysis, state, isHandDetectionEnabled);
     return {
       timestampMs,
       frameSize: state.frameSize,
-      brightness: measureBrightness(analysis),
+      brightness,
       faces: getFaceObservations(state.faceTracks, timestampMs),
       hands: getHandObservations(state.handTracks, timestampMs),
     };

@@ -10,6 +10,8 @@ export interface FrameAnalysis {
   image: FrameImage;
   frameSize: Size;
   timestampMs: number;
+  /** The blur for crops of hands. */
+  handBlurSigma: number;
   models: VisionModels;
   createTrackId: () => number;
 }

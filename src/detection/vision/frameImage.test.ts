@@ -9,11 +9,11 @@ const WHITE = [255, 255, 255, 255];
 const BLACK = [0, 0, 0, 255];
 const WHOLE_FRAME = createSquare({ x: 1, y: 1 }, 2);
 
-async function cropFrame(region, overrides = {}) {
+async function cropFrame(region, { blurSigma, ...overrides } = {}) {
   const { skia } = await getVisionRuntime();
   const pixels = Uint8Array.from([RED, GREEN, BLUE, WHITE].flat());
   const frame = { pixels, width: 2, height: 2, bytesPerRow: 8, pixelFormat: 'rgba', ...overrides };
-  return [...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2)];
+  return [...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2, blurSigma)];
 }
 
 test('converts BGRA to RGBA', async () => {
@@ -38,6 +38,12 @@ test('turns a rotated region upright', async () => {
 
 test('fills the area outside the frame with black', async () => {
   expect(await cropFrame({ ...WHOLE_FRAME, x: 2 })).toEqual([GREEN, BLACK, WHITE, BLACK].flat());
+});
+
+test('mixes neighboring pixels when asked to blur', async () => {
+  const [, greenOfRedPixel] = await cropFrame(WHOLE_FRAME, { blurSigma: 0.9 });
+
+  expect(greenOfRedPixel).toBeGreaterThan(20);
 });
 
 test('rejects a buffer that is too short for the frame', async () => {

@@ -1,23 +1,27 @@
 'worklet';
 
-import type { Skia, SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { Skia, SkImage, SkPaint, SkSurface } from '@shopify/react-native-skia';
 import type { VisionFrame } from './frame';
 import { convertToDegrees } from '../math';
 import type { Region } from './region';
 
-export type SkiaApi = Pick<typeof Skia, 'Data' | 'Image' | 'Surface'>;
+export type SkiaApi = Pick<typeof Skia, 'Data' | 'Image' | 'ImageFilter' | 'Paint' | 'Surface'>;
 
 // Values of Skia's enums. Importing the enums would load its native module.
 const COLOR_TYPE = { rgba: 4, bgra: 6 };
 const ALPHA_TYPE = { opaque: 1, premultiplied: 2 };
 const SAMPLING = { linearFilter: 1, noMipmap: 0 };
+const DECAL_TILE_MODE = 3;
 
 const BYTES_PER_PIXEL = 4;
 
 /** Skia's copy of one frame. */
 export interface FrameImage {
-  /** Returns `region` as `size` × `size` RGBA pixels, black outside the frame. */
-  crop: (region: Region, size: number) => Uint8Array<ArrayBuffer>;
+  /**
+   * Returns `region` as `size` × `size` RGBA pixels, black outside the frame. `blurSigma` is in
+   * frame pixels.
+   */
+  crop: (region: Region, size: number, blurSigma?: number) => Uint8Array<ArrayBuffer>;
   dispose: () => void;
 }
 
@@ -34,11 +38,21 @@ function getSurface({ skia, surfaces }: Renderer, size: number): SkSurface {
   return surface;
 }
 
+function createBlurPaint(skia: SkiaApi, sigma: number): SkPaint {
+  const paint = skia.Paint();
+  const filter = skia.ImageFilter.MakeBlur(sigma, sigma, DECAL_TILE_MODE, null);
+  paint.setImageFilter(filter);
+  // The paint holds its own reference.
+  filter.dispose();
+  return paint;
+}
+
 function drawCrop(
   surface: SkSurface,
   image: SkImage,
   region: Region,
   size: number,
+  paint: SkPaint | null,
 ): Uint8Array<ArrayBuffer> {
   const canvas = surface.getCanvas();
   canvas.clear(Float32Array.of(0, 0, 0, 1));
@@ -47,7 +61,7 @@ function drawCrop(
   canvas.scale(size / region.width, size / region.height);
   canvas.rotate(-convertToDegrees(region.angleRadians), 0, 0);
   canvas.translate(-region.x, -region.y);
-  canvas.drawImageOptions(image, 0, 0, SAMPLING.linearFilter, SAMPLING.noMipmap);
+  canvas.drawImageOptions(image, 0, 0, SAMPLING.linearFilter, SAMPLING.noMipmap, paint);
   canvas.restore();
 
   const pixels = canvas.readPixels(0, 0, {
@@ -81,7 +95,14 @@ export function createFrameImage(renderer: Renderer, frame: VisionFrame): FrameI
   }
 
   return {
-    crop: (region, size) => drawCrop(getSurface(renderer, size), image, region, size),
+    crop: (region, size, blurSigma) => {
+      const paint = blurSigma ? createBlurPaint(renderer.skia, blurSigma) : null;
+      try {
+        return drawCrop(getSurface(renderer, size), image, region, size, paint);
+      } finally {
+        paint?.dispose();
+      }
+    },
     dispose: () => {
       image.dispose();
       data.dispose();
