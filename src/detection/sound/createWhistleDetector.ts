@@ -10,7 +10,7 @@ const WHISTLE_BAND = { lowHz: 1000, highHz: 4000 };
 const MIN_IN_BAND_FRACTION = 0.8;
 const MIN_WHISTLE_DURATION_MS = 400;
 /** A whistle is nearly a sine. Sirens, alarms and instruments have strong harmonics. */
-const MIN_MEAN_PURITY_DB = 12;
+const MIN_MEAN_PURITY_DB = 13;
 /** A whistle is its own fundamental. The loudest harmonic of a horn or a cry has others below it. */
 const MIN_MEAN_PROMINENCE_DB = 22;
 const HOP_BLOCK_COUNT = SPECTRUM_BLOCK_COUNT / 2;

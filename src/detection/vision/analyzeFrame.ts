@@ -74,6 +74,6 @@ export function analyzeFrame(
       hands: getHandObservations(state.handTracks, timestampMs),
     };
   } finally {
-    analysis.image.dispose();
+    image.dispose();
   }
 }
