@@ -8,10 +8,10 @@ const FILES_PER_VARIANT = 10;
 const GROUP_SIZE = 6;
 const LOW_FRAME_RATE = { group: '8 frames a second', framesPerSecond: 8 };
 
-/** For portrait frames with the subject in the center. */
+/** For portrait frames with the subject at or a little above the center. */
 const PICTURE_FILTERS = {
   'off-center': 'crop=iw*0.75:ih*0.9:0:0,pad=iw/0.75:ih/0.9:ow-iw:oh-ih:gray',
-  corner: 'crop=iw*0.65:ih*0.6:iw-ow:ih-oh,pad=iw/0.65:ih/0.6:0:0:gray',
+  corner: 'crop=iw*0.65:ih*0.75:iw-ow:ih-oh,pad=iw/0.65:ih/0.75:0:0:gray',
   mirrored: 'hflip',
   landscape: 'crop=iw:iw,pad=iw*4/3:ih:-1:-1:gray',
   'dim and noisy': 'colorchannelmixer=rr=0.35:gg=0.35:bb=0.35,format=yuv420p,noise=alls=6:allf=t',
@@ -21,9 +21,9 @@ const PICTURE_FILTERS = {
 const GROUP_FILTER = [
   ...Array.from(
     { length: GROUP_SIZE },
-    (_, index) => `[${index}]crop=iw/3:ih/4,format=yuv420p[cell${index}]`,
+    (_, index) => `[${index}]crop=iw/3:ih*0.4:iw/3:ih/4,format=yuv420p[cell${index}]`,
   ),
-  '[cell0][cell1][cell2][cell3][cell4][cell5]xstack=inputs=6:layout=0_0|w0_0|w0+w1_0|0_h0|w0_h0|w0+w1_h0,pad=iw:ih*2:-1:-1:gray',
+  '[cell0][cell1][cell2][cell3][cell4][cell5]xstack=inputs=6:layout=0_0|w0_0|w0+w1_0|0_h0|w0_h0|w0+w1_h0,pad=iw:ih/0.8:-1:-1:gray',
 ].join(';');
 
 /** Returns five stills without a gesture: negative photos, or the first frames of timed clips. */

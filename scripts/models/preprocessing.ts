@@ -3,6 +3,8 @@ import { FEATURE_MAP, SAMPLE_COUNT, TAP_COUNT } from '../../src/detection/vision
 import type { Quantization } from './tfliteTables';
 import type { Preprocess } from './tfliteWriter';
 
+const TAP_AXIS = 1;
+
 /** Replaces a float RGB input with a uint8 RGBA input. */
 export function createRgbaInput(normalization: Quantization): Preprocess {
   return ({ addTensor, addConstant, addOperator }, inputs) =>
@@ -24,14 +26,14 @@ export const addFeatureSampling: Preprocess = ({ addTensor, addConstant, addOper
   const { size, channelCount } = FEATURE_MAP;
   const featureMap = addTensor([size * size, channelCount], 'float32');
   const samplingInputs = inputs.flatMap(({ index, shape }) => {
-    const cellIndices = addTensor([TAP_COUNT, SAMPLE_COUNT], 'int32');
-    const weights = addTensor([TAP_COUNT, SAMPLE_COUNT, 1], 'float32');
-    const cells = addTensor([TAP_COUNT, SAMPLE_COUNT, channelCount], 'float32');
-    const weightedCells = addTensor([TAP_COUNT, SAMPLE_COUNT, channelCount], 'float32');
+    const cellIndices = addTensor([SAMPLE_COUNT, TAP_COUNT], 'int32');
+    const weights = addTensor([SAMPLE_COUNT, TAP_COUNT, 1], 'float32');
+    const cells = addTensor([SAMPLE_COUNT, TAP_COUNT, channelCount], 'float32');
+    const weightedCells = addTensor([SAMPLE_COUNT, TAP_COUNT, channelCount], 'float32');
     const samples = addTensor([SAMPLE_COUNT, channelCount], 'float32');
     addOperator('gather', [featureMap, cellIndices], cells);
     addOperator('multiply', [cells, weights], weightedCells);
-    addOperator('sum', [weightedCells, addConstant([0])], samples);
+    addOperator('sum', [weightedCells, addConstant([TAP_AXIS])], samples);
     addOperator('reshape', [samples, addConstant(shape)], index);
     return [cellIndices, weights];
   });
