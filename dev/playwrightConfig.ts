@@ -14,7 +14,8 @@ export const previewConfig: PlaywrightTestConfig = {
     baseURL: PREVIEW_URL,
     launchOptions: {
       executablePath: which.sync(String(process.env.CHROMIUM_PATH ?? 'chromium')),
-      args: ['--autoplay-policy=no-user-gesture-required'],
+      // Without a GPU, partial rasterization blends some translucent areas twice.
+      args: ['--autoplay-policy=no-user-gesture-required', '--disable-partial-raster'],
     },
   },
   webServer: {

@@ -21,6 +21,7 @@ defineScenario('upgrade-unavailable', (phone) => openUpgrade(phone, 'unreachable
 
 const PURCHASE_OUTCOMES = {
   purchasing: 'unresponsive',
+  cancelled: 'cancelled',
   pending: 'pending',
   refused: 'refused',
 } as const;

@@ -83,9 +83,11 @@ function estimateDisplayRadius({ insets }: ScreenLayout): number {
 function getInsetPreview(screen: ScreenLayout, { chipRow, modeRow }: Regions): Box {
   const y = chipRow.y + ROW_HEIGHT + ROW_GAP;
   const height = modeRow.y - ROW_GAP - y;
-  return screen.isLandscape
-    ? { x: chipRow.x, y, width: chipRow.width, height }
-    : { x: SCREEN_LIGHT_INSET, y, width: screen.width - 2 * SCREEN_LIGHT_INSET, height };
+  // A wider landscape preview would crop most of the frame's height.
+  const width = screen.isLandscape
+    ? Math.min((height * 16) / 9, chipRow.width)
+    : screen.width - 2 * SCREEN_LIGHT_INSET;
+  return { x: chipRow.x + (chipRow.width - width) / 2, y, width, height };
 }
 
 export function computeCameraLayout(

@@ -26,6 +26,7 @@ export function ShotDetailScreen(): ReactElement {
   const shotWindow = useShotWindow(shotId, trigger);
   const [toast, showToast] = useToast();
   const actions = useShotActions(showToast);
+  const hasButtonRow = shotWindow.status === 'loaded' && !isLandscape;
   const closeScreen = (): void => navigation.goBack();
 
   // After the last shot is deleted, the screen stays for as long as a notice about it does.
@@ -48,7 +49,7 @@ export function ShotDetailScreen(): ReactElement {
       {shotWindow.status === 'empty' && <EmptyState glyph={Images} title="No more shots." />}
       <ScreenToast
         content={toast}
-        bottomOffset={insets.bottom + (isLandscape ? 0 : BUTTON_ROW_HEIGHT)}
+        bottomOffset={insets.bottom + (hasButtonRow ? BUTTON_ROW_HEIGHT : 0)}
         onAnnounce={announce}
       />
       <DeleteSheet actions={actions} />
