@@ -2,7 +2,7 @@ import { updateEyeOpenness } from './eyeOpenness';
 
 /** Returns the open probability of `aspectRatio` after 2 s at `usualAspectRatio`. */
 function measureOpenness(usualAspectRatio, aspectRatio) {
-  return updateEyeOpenness(Array(30).fill(usualAspectRatio), aspectRatio);
+  return updateEyeOpenness([...Array(30).fill(usualAspectRatio), aspectRatio], aspectRatio);
 }
 
 test.each([
@@ -24,6 +24,10 @@ test('a closure of 3 s does not become the baseline', () => {
   const history = [...Array(30).fill(0.32), ...Array(45).fill(0.08)];
 
   expect(updateEyeOpenness(history, 0.08)).toBe(measureOpenness(0.32, 0.08));
+});
+
+test('one wrong measurement does not open a closed eye', () => {
+  expect(updateEyeOpenness([...Array(30).fill(0.3), 0.03, 0.03], 0.2)).toBe(0);
 });
 
 test('the history stops growing', () => {

@@ -9,6 +9,7 @@ import {
   convertToDegrees,
   getElement,
 } from '../math';
+import { measureFaceGain } from './brightness';
 import { measureEyeAspectRatios, type EyePair } from './eyeLandmarks';
 import { getTensor, type FrameAnalysis } from './frameAnalysis';
 import {
@@ -48,7 +49,8 @@ export interface FaceMeasurement {
 /** Returns null when `region` shows no face. */
 export function measureFace(analysis: FrameAnalysis, region: Region): FaceMeasurement | null {
   const { image, models, frameSize } = analysis;
-  const outputs = models.faceLandmarks.runSync([image.crop(region, INPUT_SIZE).buffer]);
+  const pixels = image.crop(region, INPUT_SIZE, { gain: measureFaceGain(image, region) });
+  const outputs = models.faceLandmarks.runSync([pixels.buffer]);
   const presenceLogit = getElement(getTensor(outputs, 1), 0);
   if (presenceLogit < 0) return null;
 

@@ -9,11 +9,13 @@ const WHITE = [255, 255, 255, 255];
 const BLACK = [0, 0, 0, 255];
 const WHOLE_FRAME = createSquare({ x: 1, y: 1 }, 2);
 
-async function cropFrame(region, { blurSigma, ...overrides } = {}) {
+async function cropFrame(region, { blurSigma, gain, ...overrides } = {}) {
   const { skia } = await getVisionRuntime();
   const pixels = Uint8Array.from([RED, GREEN, BLUE, WHITE].flat());
   const frame = { pixels, width: 2, height: 2, bytesPerRow: 8, pixelFormat: 'rgba', ...overrides };
-  return [...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2, blurSigma)];
+  return [
+    ...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2, { blurSigma, gain }),
+  ];
 }
 
 test('converts BGRA to RGBA', async () => {
@@ -44,6 +46,14 @@ test('mixes neighboring pixels when asked to blur', async () => {
   const [, greenOfRedPixel] = await cropFrame(WHOLE_FRAME, { blurSigma: 0.9 });
 
   expect(greenOfRedPixel).toBeGreaterThan(0);
+});
+
+test('multiplies the colors by the gain', async () => {
+  const pixels = Uint8Array.from(Array(4).fill([10, 20, 30, 255]).flat());
+
+  expect(await cropFrame(WHOLE_FRAME, { pixels, gain: 2 })).toEqual(
+    Array(4).fill([20, 40, 60, 255]).flat(),
+  );
 });
 
 test('rejects a buffer that is too short for the frame', async () => {

@@ -5,7 +5,10 @@ import type { VisionFrame } from './frame';
 import { convertToDegrees } from '../math';
 import type { Region } from './region';
 
-export type SkiaApi = Pick<typeof Skia, 'Data' | 'Image' | 'ImageFilter' | 'Paint' | 'Surface'>;
+export type SkiaApi = Pick<
+  typeof Skia,
+  'ColorFilter' | 'Data' | 'Image' | 'ImageFilter' | 'Paint' | 'Surface'
+>;
 
 // Values of Skia's enums. Importing the enums would load its native module.
 const COLOR_TYPE = { rgba: 4, bgra: 6 };
@@ -15,13 +18,17 @@ const DECAL_TILE_MODE = 3;
 
 const BYTES_PER_PIXEL = 4;
 
+interface CropFilters {
+  /** In frame pixels. */
+  blurSigma?: number;
+  /** Multiplies the colors. */
+  gain?: number;
+}
+
 /** Skia's copy of one frame. */
 export interface FrameImage {
-  /**
-   * Returns `region` as `size` × `size` RGBA pixels, black outside the frame. `blurSigma` is in
-   * frame pixels.
-   */
-  crop: (region: Region, size: number, blurSigma?: number) => Uint8Array<ArrayBuffer>;
+  /** Returns `region` as `size` × `size` RGBA pixels, black outside the frame. */
+  crop: (region: Region, size: number, filters?: CropFilters) => Uint8Array<ArrayBuffer>;
   dispose: () => void;
 }
 
@@ -38,12 +45,27 @@ function getSurface({ skia, surfaces }: Renderer, size: number): SkSurface {
   return surface;
 }
 
-function createBlurPaint(skia: SkiaApi, sigma: number): SkPaint {
+/** The paint holds its own reference to each filter. */
+function createPaint(skia: SkiaApi, { blurSigma = 0, gain = 1 }: CropFilters): SkPaint | null {
+  if (blurSigma === 0 && gain === 1) return null;
+
   const paint = skia.Paint();
-  const filter = skia.ImageFilter.MakeBlur(sigma, sigma, DECAL_TILE_MODE, null);
-  paint.setImageFilter(filter);
-  // The paint holds its own reference.
-  filter.dispose();
+  if (blurSigma !== 0) {
+    const imageFilter = skia.ImageFilter.MakeBlur(blurSigma, blurSigma, DECAL_TILE_MODE, null);
+    paint.setImageFilter(imageFilter);
+    imageFilter.dispose();
+  }
+  if (gain !== 1) {
+    // prettier-ignore
+    const colorFilter = skia.ColorFilter.MakeMatrix([
+      gain, 0, 0, 0, 0,
+      0, gain, 0, 0, 0,
+      0, 0, gain, 0, 0,
+      0, 0, 0, 1, 0,
+    ]);
+    paint.setColorFilter(colorFilter);
+    colorFilter.dispose();
+  }
   return paint;
 }
 
@@ -95,8 +117,8 @@ export function createFrameImage(renderer: Renderer, frame: VisionFrame): FrameI
   }
 
   return {
-    crop: (region, size, blurSigma) => {
-      const paint = blurSigma ? createBlurPaint(renderer.skia, blurSigma) : null;
+    crop: (region, size, filters) => {
+      const paint = createPaint(renderer.skia, filters ?? {});
       try {
         return drawCrop(getSurface(renderer, size), image, region, size, paint);
       } finally {

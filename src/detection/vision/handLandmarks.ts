@@ -25,7 +25,9 @@ export interface HandMeasurement {
 
 /** Returns null when `region` shows no hand. The fingers must point to the top of `region`. */
 export function measureHand(analysis: FrameAnalysis, region: Region): HandMeasurement | null {
-  const input = analysis.image.crop(region, INPUT_SIZE, analysis.handBlurSigma).buffer;
+  const input = analysis.image.crop(region, INPUT_SIZE, {
+    blurSigma: analysis.handBlurSigma,
+  }).buffer;
   const outputs = analysis.models.handLandmarks.runSync([input]);
   if (getElement(getTensor(outputs, 1), 0) < MIN_PRESENCE) return null;
 

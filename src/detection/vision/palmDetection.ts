@@ -21,11 +21,9 @@ const MAX_PALM_TILT_RADIANS = 0.75 * Math.PI;
 
 /** Returns a landmark model crop for each hand in `searchRegion`, most confident first. */
 export function detectRaisedHands(analysis: FrameAnalysis, searchRegion: Region): Region[] {
-  const input = analysis.image.crop(
-    searchRegion,
-    DETECTOR_INPUT_SIZE,
-    analysis.handBlurSigma,
-  ).buffer;
+  const input = analysis.image.crop(searchRegion, DETECTOR_INPUT_SIZE, {
+    blurSigma: analysis.handBlurSigma,
+  }).buffer;
   const outputs = analysis.models.palmDetector.runSync([input]);
   return decodeDetections(outputs, PALM_DETECTOR, searchRegion)
     .map((palm) => createSquare(palm, palm.side, Math.atan2(palm.axis.x, -palm.axis.y)))
