@@ -54,7 +54,7 @@ describe('camera problems', () => {
 
   test('reports a camera that has not started after 15 s', async () => {
     const services = await createSeededServices();
-    services.camera.CameraPreview = () => null;
+    jest.spyOn(services.camera, 'CameraPreview').mockReturnValue(null);
     await launchApp(services);
 
     await advanceTimers(15_000);
