@@ -138,11 +138,9 @@ export function updateFaceTracks(analysis: FrameAnalysis, tracks: FaceTrack[]): 
 export function searchFaces(analysis: FrameAnalysis, tracks: FaceTrack[], region: Region): void {
   const input = analysis.image.crop(region, DETECTOR_INPUT_SIZE).buffer;
   const outputs = analysis.models.faceDetector.runSync([input]);
+  const detections = decodeDetections(outputs, FACE_DETECTOR, region);
 
-  for (const detection of decodeDetections(outputs, FACE_DETECTOR, region).slice(
-    0,
-    MAX_TRACK_COUNT,
-  )) {
+  for (const detection of detections.slice(0, MAX_TRACK_COUNT)) {
     const knownTrack = tracks.find((track) => isSameFace(track, detection));
     if (knownTrack?.observation === null) {
       knownTrack.region = getDetectionRegion(detection);

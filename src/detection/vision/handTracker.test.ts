@@ -70,8 +70,23 @@ test('a gesturing hand keeps its track through a missed frame', () => {
   const tracks = updateHandTracks(createAnalysis(67, null), createTracks(['openPalm']));
 
   expect(updateHandTracks(createAnalysis(133, 'openPalm'), tracks)).toMatchObject([
-    { observation: { trackId: 0 } },
+    { trackId: 0, observation: expect.anything() },
   ]);
+});
+
+test('keeps measuring a hand on every frame after its gesture is misread once', () => {
+  const tracks = updateHandTracks(createAnalysis(67, 'fist'), createTracks(['openPalm']));
+
+  expect(countMeasurements(tracks, 133)).toBe(1);
+});
+
+test('a hand that appears in two different crops has one track', () => {
+  const tracks = createTracks(['openPalm']);
+  tracks[0].region = { ...tracks[0].region, x: tracks[0].region.x + 20 };
+
+  searchHands(createAnalysis(67, 'openPalm'), tracks, createSquare({ x: 0, y: 200 }, 192));
+
+  expect(getHandObservations(tracks, 67)).toMatchObject([{ trackId: 0 }]);
 });
 
 test('never reports a gesture from an earlier frame', () => {

@@ -18,8 +18,8 @@ const MIN_GESTURING_SCORE = 0.5;
 const CERTAIN_SCORE = 0.9;
 /** A hand in another pose is measured on every sixth frame. */
 const RESTING_INTERVAL_MS = 380;
-/** Frames for which a gesturing hand is looked for where it was last seen. */
-const MAX_MISS_COUNT = 3;
+/** A hand counts as gesturing for this long afterward, so one bad frame is not a release. */
+const GESTURE_TIMEOUT_MS = 400;
 
 // Fractions of a region's side.
 /** The centers of two hands' regions cannot be closer. */
@@ -31,19 +31,30 @@ export interface HandTrack {
   trackId: number;
   region: Region;
   /** Null while the landmark model finds no hand in `region`. */
-  observation: HandObservation | null;
+  observation: Omit<HandObservation, 'trackId'> | null;
   /** The higher of the two gestures' scores when the hand was last seen. */
   poseScore: number;
   measuredAtMs: number;
-  missCount: number;
+  /** When the hand last showed a gesture. */
+  gesturedAtMs?: number;
 }
 
 function isGesturing(track: HandTrack): boolean {
-  return track.poseScore >= MIN_GESTURING_SCORE;
+  return track.measuredAtMs - (track.gesturedAtMs ?? -Infinity) <= GESTURE_TIMEOUT_MS;
 }
 
-function isSameHand(first: Region, second: Region): boolean {
+function isSameRegion(first: Region, second: Region): boolean {
   return computeDistance(first, second) < MIN_HAND_SEPARATION * Math.max(first.width, second.width);
+}
+
+/** Two different crops can show one hand, so this compares the landmarks' boxes. */
+function isSameHand(firstTrack: HandTrack, secondTrack: HandTrack): boolean {
+  const first = firstTrack.observation?.box;
+  const second = secondTrack.observation?.box;
+  if (!first || !second) return false;
+  const offsetX = second.x + second.width / 2 - first.x;
+  const offsetY = second.y + second.height / 2 - first.y;
+  return offsetX > 0 && offsetX < first.width && offsetY > 0 && offsetY < first.height;
 }
 
 function isSteady(region: Region, nextRegion: Region): boolean {
@@ -65,15 +76,16 @@ function measureRegion(analysis: FrameAnalysis, region: Region, trackId: number)
   const { landmarks, rightHandProbability } = hand;
   const box = computeNormalizedBox(landmarks, analysis.frameSize);
   const poseScore = Math.max(scoreOpenPalm(hand), scoreThumbsUp(hand));
+  const hasGesture = poseScore >= MIN_GESTURING_SCORE;
   // A crop that follows the landmarks amplifies their errors, so a held gesture keeps its crop.
-  const isHeld = poseScore >= MIN_GESTURING_SCORE && isSteady(region, hand.region);
+  const isHeld = hasGesture && isSteady(region, hand.region);
   return {
     trackId,
     region: isHeld ? region : hand.region,
-    observation: { trackId, box, landmarks, rightHandProbability },
+    observation: { box, landmarks, rightHandProbability },
     poseScore,
     measuredAtMs: analysis.timestampMs,
-    missCount: 0,
+    ...(hasGesture && { gesturedAtMs: analysis.timestampMs }),
   };
 }
 
@@ -81,7 +93,6 @@ function followTrack(analysis: FrameAnalysis, track: HandTrack): void {
   const miss = {
     observation: null,
     measuredAtMs: analysis.timestampMs,
-    missCount: track.missCount + 1,
   };
   Object.assign(track, measureRegion(analysis, track.region, track.trackId) ?? miss);
 }
@@ -100,17 +111,22 @@ export function updateHandTracks(analysis: FrameAnalysis, tracks: HandTrack[]): 
 
   return tracks.filter(
     (track, index) =>
-      track.missCount <= (isGesturing(track) ? MAX_MISS_COUNT : 0) &&
-      !tracks
-        .slice(0, index)
-        .some((older) => older.observation && isSameHand(older.region, track.region)),
+      (track.observation !== null || isGesturing(track)) &&
+      !tracks.slice(0, index).some((older) => isSameHand(older, track)),
   );
 }
 
-/** Measures one uncertain track from its detection's crop, and keeps that if it reads better. */
+/** Adopts a second measurement of the hand in `track`, unless the first reads better. */
+function mergeMeasurement(track: HandTrack, measurement: HandTrack): void {
+  const isCurrent = track.observation !== null && track.measuredAtMs === measurement.measuredAtMs;
+  if (isCurrent && track.poseScore >= measurement.poseScore) return;
+  Object.assign(track, measurement, { trackId: track.trackId });
+}
+
+/** Measures one uncertain track from its detection's crop. */
 function realignTrack(analysis: FrameAnalysis, tracks: HandTrack[], handRegions: Region[]): void {
   const findRegion = (track: HandTrack): Region | undefined =>
-    handRegions.find((region) => isSameHand(track.region, region));
+    handRegions.find((region) => isSameRegion(track.region, region));
   const track = findStalestTrack(
     tracks.filter((candidate) => candidate.poseScore < CERTAIN_SCORE && findRegion(candidate)),
   );
@@ -118,9 +134,7 @@ function realignTrack(analysis: FrameAnalysis, tracks: HandTrack[], handRegions:
   if (!track || !region) return;
 
   const realignedTrack = measureRegion(analysis, region, track.trackId);
-  if (realignedTrack && (!isGesturing(track) || realignedTrack.poseScore > track.poseScore)) {
-    Object.assign(track, realignedTrack);
-  }
+  if (realignedTrack) mergeMeasurement(track, realignedTrack);
 }
 
 /** Runs the palm detector on `searchRegion`, and adds the new hands to `tracks`. */
@@ -131,13 +145,16 @@ export function searchHands(
 ): void {
   const handRegions = detectRaisedHands(analysis, searchRegion);
   const newRegions = handRegions.filter(
-    (region) => !tracks.some((track) => isSameHand(track.region, region)),
+    (region) => !tracks.some((track) => isSameRegion(track.region, region)),
   );
   realignTrack(analysis, tracks, handRegions);
 
   for (const region of newRegions.slice(0, MAX_NEW_HANDS_PER_SEARCH)) {
     const track = measureRegion(analysis, region, analysis.createTrackId());
-    if (track && (isGesturing(track) || tracks.length < MAX_TRACK_COUNT)) tracks.push(track);
+    if (track === null) continue;
+    const knownTrack = tracks.find((candidate) => isSameHand(candidate, track));
+    if (knownTrack) mergeMeasurement(knownTrack, track);
+    else if (isGesturing(track) || tracks.length < MAX_TRACK_COUNT) tracks.push(track);
   }
 }
 
@@ -145,5 +162,5 @@ export function searchHands(
 export function getHandObservations(tracks: HandTrack[], timestampMs: number): HandObservation[] {
   return tracks
     .filter((track) => !isGesturing(track) || track.measuredAtMs === timestampMs)
-    .flatMap((track) => track.observation ?? []);
+    .flatMap(({ trackId, observation }) => (observation ? { trackId, ...observation } : []));
 }
