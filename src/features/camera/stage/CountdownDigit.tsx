@@ -27,7 +27,7 @@ export function CountdownDigit({ remainingSec, layout }: CountdownDigitProps): R
       <VectorDigits
         text={String(remainingSec)}
         offsets={remainingSec >= 10 ? TWO_DIGIT_OFFSETS : [0]}
-        height={Math.min(height, preview.height)}
+        height={Math.min(height, preview.height - 2 * MIN_MARGIN)}
         maxWidth={preview.width - 2 * MIN_MARGIN}
       />
     </Animated.View>

@@ -56,7 +56,9 @@ export function Stage(state: ViewfinderState): ReactElement {
       <Fade style={elementStyle}>
         {hold && <HoldRing gesture={hold.gesture} readings={detection.readings} />}
       </Fade>
-      <Fade style={getElementStyle(layout, { isCentered: layout.isScreenLightOn })}>
+      <Fade
+        style={getElementStyle(layout, { isCentered: layout.isScreenLightOn, sizesItself: true })}
+      >
         {view.phase === 'countdown' && (
           <CountdownDigit remainingSec={view.remainingSec} layout={layout} />
         )}

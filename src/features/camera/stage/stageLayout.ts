@@ -18,7 +18,7 @@ export function getBoxAboveModeRow({ stage }: CameraLayout): Box {
 /** Positions a large element, and keeps it upright under rotation lock. */
 export function getElementStyle(
   layout: CameraLayout,
-  { hasModeRow = false, isCentered = false } = {},
+  { hasModeRow = false, isCentered = false, sizesItself = false } = {},
 ): ViewStyle {
   const { controlEdge, contentRotation, isScreenLightOn } = layout;
   const stage = hasModeRow ? getBoxAboveModeRow(layout) : layout.stage;
@@ -29,7 +29,7 @@ export function getElementStyle(
     justifyContent: isAboveShutter ? 'flex-end' : 'center',
     transform: [
       { rotate: `${contentRotation}deg` },
-      { scale: isScreenLightOn ? SCREEN_LIGHT_SCALE : 1 },
+      { scale: isScreenLightOn && !sizesItself ? SCREEN_LIGHT_SCALE : 1 },
     ],
   };
 }
