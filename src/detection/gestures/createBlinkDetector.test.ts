@@ -85,16 +85,26 @@ test('fires when the eyes reopen slowly', () => {
   expect(
     detectGestures([
       [800, CLOSED],
-      [200, createScene([0.4, 0.4])],
+      [200, createScene([0.35, 0.35])],
     ]),
   ).toEqual(['blink']);
+});
+
+test('fires when the eyes reopen only into a wide smile', () => {
+  const steps = [
+    [200, OPEN],
+    [800, CLOSED],
+    [200, createScene([0.45, 0.45])],
+  ];
+
+  expect(runGestureDetector(steps).gestures).toEqual(['blink']);
 });
 
 test('restarts the hold when the eyes half open', () => {
   expect(
     detectGestures([
       [400, CLOSED],
-      [50, createScene([0.4, 0.4])],
+      [50, createScene([0.35, 0.35])],
       [400, CLOSED],
     ]),
   ).toEqual([]);

@@ -9,8 +9,8 @@ import { createTrackStates } from './trackStates';
 
 /** A longer closure is rest or sleep. */
 const MAX_CLOSURE_MS = 3000;
-/** Above the closed limit, so that noise during a closure does not count as reopening. */
-const EYE_OPEN_PROBABILITY = 0.5;
+/** Above the noise of closed eyes, and below eyes that reopen into a laugh. */
+const EYE_OPEN_PROBABILITY = 0.4;
 /** Beyond this angle the nose hides the far eye. */
 const MAX_YAW_DEGREES = 35;
 /** Seen from further above, the upper lids cover open eyes. */
