@@ -1,6 +1,7 @@
 import type { DetectionEvent, GestureReading } from '../../domain/detection';
+import { getGestureThreshold } from '../../domain/sensitivity';
 import { computeMean } from '../math';
-import { computeMovementScore, getMovementThreshold } from '../movementScore';
+import { computeMovementScore } from '../movementScore';
 import { selectReading } from '../results';
 import type { FrameDetector } from './frameClock';
 import { measureReversalAmplitude, REVERSAL_WINDOW_MS, type AngleSample } from './reversals';
@@ -68,7 +69,7 @@ export function createHeadGestureDetector(gesture: 'nod' | 'headShake'): FrameDe
       if (state.hasFired) {
         const rangeDegrees = computeRange(state.samples.map((sample) => sample.degrees));
         state.hasFired = rangeDegrees >= AMPLITUDE_DEGREES.limit;
-      } else if (confidence >= getMovementThreshold(sensitivity)) {
+      } else if (confidence >= getGestureThreshold(gesture, sensitivity)) {
         events.push({ gesture, confidence, at: observation.timestampMs });
         state.hasFired = true;
       }

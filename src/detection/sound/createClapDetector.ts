@@ -1,5 +1,6 @@
+import { getGestureThreshold } from '../../domain/sensitivity';
 import { computeMean, computeQuantile, getElement } from '../math';
-import { computeMovementScore, getMovementThreshold } from '../movementScore';
+import { computeMovementScore } from '../movementScore';
 import { hasClapSpectrum } from './clapSpectrum';
 import { ANALYSIS_RATE_HZ, BLOCK_DURATION_MS, type BlockDetector } from './createBlockStream';
 import { convertToDecibels } from './spectrum';
@@ -92,7 +93,7 @@ export function createClapDetector(): BlockDetector {
       if (confidence >= reading.confidence || timeMs - reading.timeMs > READING_DURATION_MS) {
         reading = { confidence, timeMs };
       }
-      if (confidence < getMovementThreshold(sensitivity)) return null;
+      if (confidence < getGestureThreshold('clap', sensitivity)) return null;
       return { gesture: 'clap', confidence, at: timeMs };
     },
     getReading: () => ({

@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GESTURES, isPremiumGesture, isSoundGesture } from '../../domain/gestures';
-import { getConfidenceThreshold } from '../../domain/sensitivity';
+import { getGestureThreshold } from '../../domain/sensitivity';
 import type { TriggerBinding } from '../../domain/triggerBindings';
 import { useEffectiveSettings, useIsPremium } from '../../state/settings/useSettings';
 import type { TriggerDetection } from '../../state/triggers/useTriggerDetection';
@@ -62,7 +62,7 @@ export function MeterList({ detection }: { detection: TriggerDetection }): React
           key={gesture}
           gesture={gesture}
           readings={detection.readings}
-          threshold={getConfidenceThreshold(sensitivity)}
+          threshold={getGestureThreshold(gesture, sensitivity)}
         />
       );
     });
