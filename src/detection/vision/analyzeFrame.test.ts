@@ -33,6 +33,33 @@ function analyzeScene(name, frameCount) {
   return analyzeRepeatedly(context, readDemoScene(skia, name), frameCount);
 }
 
+function readDimScene(name) {
+  const frame = readDemoScene(skia, name);
+  const pixels = frame.pixels.map((value, index) => (index % 4 === 3 ? value : value / 3));
+  return { ...frame, pixels };
+}
+
+function analyzeDimClosure(closedFrameCount) {
+  const openFrame = readDimScene('neutral');
+  return [
+    ...analyzeRepeatedly(context, openFrame, 3),
+    ...analyzeRepeatedly(context, readDimScene('eyes-closed'), closedFrameCount),
+    ...analyzeRepeatedly(context, openFrame, 6),
+  ];
+}
+
+/** Returns the last input of the face detector, after a uniform frame of each gray level. */
+function captureFaceDetectorInput(grayLevels) {
+  const runSync = jest.spyOn(context.models.faceDetector, 'runSync');
+  grayLevels.forEach((level, index) => {
+    const frame = { ...createEmptyFrame(), timestampMs: 67 * index };
+    frame.pixels.fill(Uint8Array.of(level, level, level, 255));
+    analyzeFrame(context, frame, { isHandDetectionEnabled: false });
+  });
+  const [[input]] = runSync.mock.lastCall;
+  return new Uint8Array(input);
+}
+
 function detectGestures(observations) {
   const detector = createGestureDetector();
   return observations
@@ -84,12 +111,29 @@ test('a raised hand fires an open palm', () => {
 });
 
 test('finds the palm in a dim frame', () => {
-  const frame = readDemoScene(skia, 'open-palm');
-  const pixels = frame.pixels.map((value, index) => (index % 4 === 3 ? value : value / 3));
+  const observations = analyzeRepeatedly(context, readDimScene('open-palm'), 12);
 
-  expect(detectGestures(analyzeRepeatedly(context, { ...frame, pixels }, 12))).toEqual([
-    'openPalm',
-  ]);
+  expect(detectGestures(observations)).toEqual(['openPalm']);
+});
+
+test('a one-second blink in dim frames fires', () => {
+  expect(detectGestures(analyzeDimClosure(15))).toEqual(['blink']);
+});
+
+test('a natural blink in dim frames fires nothing', () => {
+  expect(detectGestures(analyzeDimClosure(5))).toEqual([]);
+});
+
+test('averages consecutive dim frames', () => {
+  const [red] = captureFaceDetectorInput([40, 0]);
+
+  expect(red).toBeGreaterThan(0);
+});
+
+test('does not average normally lit frames', () => {
+  const [red] = captureFaceDetectorInput([200, 120]);
+
+  expect(red).toBe(120);
 });
 
 test('finds six faces and the palm of one of them', () => {
@@ -158,10 +202,13 @@ test('measures brightness as mean luma', () => {
   expect(analyzeFrame(context, frame, OPTIONS).brightness).toBeCloseTo(0.2);
 });
 
-test('finds the palm when rebuilt in an empty worklet runtime', () => {
+test.each([
+  ['normally lit', () => readDemoScene(skia, 'open-palm')],
+  ['dim', () => readDimScene('open-palm')],
+])('finds a %s palm when rebuilt in an empty worklet runtime', (_, readFrame) => {
   const copyToRuntime = createRuntimeCopier();
   const isolatedContext = copyToRuntime(createVisionContext)(skia, models);
-  const frame = readDemoScene(skia, 'open-palm');
+  const frame = readFrame();
 
   const observations = Array.from({ length: 9 }, (_, index) =>
     copyToRuntime(analyzeFrame)(isolatedContext, { ...frame, timestampMs: 100 * index }, OPTIONS),

@@ -1,11 +1,12 @@
 'worklet';
 
 import type { FrameObservation } from '../../domain/observation';
-import { getHandBlurSigma, measureBrightness } from './brightness';
+import { isDim, measureBrightness } from './brightness';
 import { getFaceObservations, updateFaceTracks } from './faceTracker';
 import type { VisionFrame } from './frame';
 import type { FrameAnalysis } from './frameAnalysis';
-import { createFrameImage } from './frameImage';
+import { resetFrameAverage, updateFrameAverage } from './frameAverage';
+import { createFrameImage, type FrameImage } from './frameImage';
 import { getHandObservations, updateHandTracks } from './handTracker';
 import { runNextSearch } from './search';
 import { getFaceSearchRegions } from './searchRegions';
@@ -45,21 +46,27 @@ export function analyzeFrame(
   frame: VisionFrame,
   { isHandDetectionEnabled }: AnalysisOptions,
 ): FrameObservation {
+  const { renderer, frameAverage } = context;
   if (context.trackerState === null || !isNextFrame(context.trackerState, frame)) {
     context.trackerState = createTrackerState(frame);
+    resetFrameAverage(frameAverage);
   }
   const state = context.trackerState;
   const { timestampMs } = frame;
   state.timestampMs = timestampMs;
 
-  const image = createFrameImage(context.renderer, frame);
+  const image = createFrameImage(renderer, frame);
+  let averageImage: FrameImage | undefined;
   try {
     const brightness = measureBrightness(image, state.frameSize);
+    if (isDim(brightness)) averageImage = updateFrameAverage(renderer, frameAverage, image, frame);
+    else resetFrameAverage(frameAverage);
+
     const analysis: FrameAnalysis = {
-      image,
+      image: averageImage ?? image,
       frameSize: state.frameSize,
       timestampMs,
-      handBlurSigma: getHandBlurSigma(brightness),
+      brightness,
       models: context.models,
       createTrackId: () => context.nextTrackId++,
     };
@@ -74,6 +81,7 @@ export function analyzeFrame(
       hands: getHandObservations(state.handTracks, timestampMs),
     };
   } finally {
+    averageImage?.dispose();
     image.dispose();
   }
 }

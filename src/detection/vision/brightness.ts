@@ -2,18 +2,20 @@
 
 import type { Size } from '../../domain/geometry';
 import { clamp, getElement } from '../math';
-import type { FrameImage } from './frameImage';
+import { LUMA_WEIGHTS, type CropFilters, type FrameImage } from './frameImage';
 import { expandToSquare, type Region } from './region';
 
 const GRID_SIZES = { frame: 8, face: 4 };
-/** ITU-R BT.601. */
-const LUMA_WEIGHTS = { red: 0.299, green: 0.587, blue: 0.114 };
 /** Auto exposure keeps frames brighter until the sensor's gain, and its noise, is at its limit. */
 const NOISY_BRIGHTNESS = 0.28;
 const NOISE_BLUR_SIGMA_PIXELS = 0.9;
 
 /** The eye model reads closed eyes as half open on a darker face. */
 const MIN_FACE_LUMA = 0.4;
+/** A well-exposed face. Under noise, the line of a closed lid needs the full contrast. */
+const MIN_NOISY_FACE_LUMA = 0.55;
+/** Skin's typical color at a luma of 1. A dim face's own chroma is mostly noise. */
+const SKIN_TINT = { red: 1.25, green: 0.92, blue: 0.77 };
 /** More gain amplifies only noise. */
 const MAX_FACE_GAIN = 4;
 /** The center of a face crop shows no background. */
@@ -37,13 +39,33 @@ export function measureBrightness(image: FrameImage, frameSize: Size): number {
   return measureLuma(image, region, GRID_SIZES.frame);
 }
 
-/** Returns the gain for a face crop. It is per face, because a backlit frame is bright. */
-export function measureFaceGain(image: FrameImage, faceRegion: Region): number {
+export function isDim(brightness: number): boolean {
+  return brightness < NOISY_BRIGHTNESS;
+}
+
+function computeGain(luma: number, minLuma: number): number {
+  return clamp(minLuma / luma, 1, MAX_FACE_GAIN);
+}
+
+/** Returns the filters for a face crop. The gain is per face, because a backlit frame is bright. */
+export function chooseFaceFilters(
+  image: FrameImage,
+  faceRegion: Region,
+  brightness: number,
+): CropFilters {
   const luma = measureLuma(image, expandToSquare(faceRegion, FACE_CENTER_SCALE), GRID_SIZES.face);
-  return clamp(MIN_FACE_LUMA / luma, 1, MAX_FACE_GAIN);
+  return isDim(brightness)
+    ? { gain: computeGain(luma, MIN_NOISY_FACE_LUMA), tint: SKIN_TINT }
+    : { gain: computeGain(luma, MIN_FACE_LUMA) };
+}
+
+/** A reduced crop skips pixels instead of averaging them, so it keeps the noise unless blurred. */
+export function getFaceSearchFilters(brightness: number): CropFilters {
+  if (!isDim(brightness)) return {};
+  return { blurSigma: NOISE_BLUR_SIGMA_PIXELS, gain: computeGain(brightness, MIN_FACE_LUMA) };
 }
 
 /** The hand models tolerate blur better than noise. */
 export function getHandBlurSigma(brightness: number): number {
-  return brightness < NOISY_BRIGHTNESS ? NOISE_BLUR_SIGMA_PIXELS : 0;
+  return isDim(brightness) ? NOISE_BLUR_SIGMA_PIXELS : 0;
 }

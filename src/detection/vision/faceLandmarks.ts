@@ -9,7 +9,7 @@ import {
   convertToDegrees,
   getElement,
 } from '../math';
-import { measureFaceGain } from './brightness';
+import { chooseFaceFilters } from './brightness';
 import { measureEyeAspectRatios, type EyePair } from './eyeLandmarks';
 import { getTensor, type FrameAnalysis } from './frameAnalysis';
 import {
@@ -48,8 +48,8 @@ export interface FaceMeasurement {
 
 /** Returns null when `region` shows no face. */
 export function measureFace(analysis: FrameAnalysis, region: Region): FaceMeasurement | null {
-  const { image, models, frameSize } = analysis;
-  const pixels = image.crop(region, INPUT_SIZE, { gain: measureFaceGain(image, region) });
+  const { image, models, frameSize, brightness } = analysis;
+  const pixels = image.crop(region, INPUT_SIZE, chooseFaceFilters(image, region, brightness));
   const outputs = models.faceLandmarks.runSync([pixels.buffer]);
   const presenceLogit = getElement(getTensor(outputs, 1), 0);
   if (presenceLogit < 0) return null;

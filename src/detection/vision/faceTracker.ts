@@ -2,6 +2,7 @@
 
 import type { FaceObservation } from '../../domain/observation';
 import { computeDistance, type Point } from '../math';
+import { getFaceSearchFilters } from './brightness';
 import {
   decodeDetections,
   DETECTOR_INPUT_SIZE,
@@ -136,7 +137,8 @@ export function updateFaceTracks(analysis: FrameAnalysis, tracks: FaceTrack[]): 
 
 /** Runs the face detector on `region`, and adds the new faces to `tracks`. */
 export function searchFaces(analysis: FrameAnalysis, tracks: FaceTrack[], region: Region): void {
-  const input = analysis.image.crop(region, DETECTOR_INPUT_SIZE).buffer;
+  const filters = getFaceSearchFilters(analysis.brightness);
+  const input = analysis.image.crop(region, DETECTOR_INPUT_SIZE, filters).buffer;
   const outputs = analysis.models.faceDetector.runSync([input]);
   const detections = decodeDetections(outputs, FACE_DETECTOR, region);
 

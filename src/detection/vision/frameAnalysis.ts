@@ -10,8 +10,8 @@ export interface FrameAnalysis {
   image: FrameImage;
   frameSize: Size;
   timestampMs: number;
-  /** The blur for crops of hands. */
-  handBlurSigma: number;
+  /** The frame's mean luma, from 0 to 1. */
+  brightness: number;
   models: VisionModels;
   createTrackId: () => number;
 }

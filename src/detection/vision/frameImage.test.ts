@@ -9,12 +9,16 @@ const WHITE = [255, 255, 255, 255];
 const BLACK = [0, 0, 0, 255];
 const WHOLE_FRAME = createSquare({ x: 1, y: 1 }, 2);
 
-async function cropFrame(region, { blurSigma, gain, ...overrides } = {}) {
+async function cropFrame(region, { blurSigma, gain, tint, ...overrides } = {}) {
   const { skia } = await getVisionRuntime();
   const pixels = Uint8Array.from([RED, GREEN, BLUE, WHITE].flat());
   const frame = { pixels, width: 2, height: 2, bytesPerRow: 8, pixelFormat: 'rgba', ...overrides };
   return [
-    ...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2, { blurSigma, gain }),
+    ...createFrameImage({ skia, surfaces: new Map() }, frame).crop(region, 2, {
+      blurSigma,
+      gain,
+      tint,
+    }),
   ];
 }
 
@@ -54,6 +58,15 @@ test('multiplies the colors by the gain', async () => {
   expect(await cropFrame(WHOLE_FRAME, { pixels, gain: 2 })).toEqual(
     Array(4).fill([20, 40, 60, 255]).flat(),
   );
+});
+
+test('replaces each color with its luma times the tint', async () => {
+  const [red, green, blue] = await cropFrame(WHOLE_FRAME, {
+    tint: { red: 2, green: 1, blue: 0.5 },
+  });
+
+  const lumaOfRed = 76;
+  expect([red, green, blue]).toEqual([2 * lumaOfRed, lumaOfRed, lumaOfRed / 2]);
 });
 
 test('rejects a buffer that is too short for the frame', async () => {

@@ -13,22 +13,35 @@ export type SkiaApi = Pick<
 // Values of Skia's enums. Importing the enums would load its native module.
 const COLOR_TYPE = { rgba: 4, bgra: 6 };
 const ALPHA_TYPE = { opaque: 1, premultiplied: 2 };
-const SAMPLING = { linearFilter: 1, noMipmap: 0 };
+const SAMPLING = { nearestFilter: 0, linearFilter: 1, noMipmap: 0 };
 const DECAL_TILE_MODE = 3;
 
 const BYTES_PER_PIXEL = 4;
 
-interface CropFilters {
+interface ChannelFactors {
+  red: number;
+  green: number;
+  blue: number;
+}
+
+/** ITU-R BT.601. */
+export const LUMA_WEIGHTS: ChannelFactors = { red: 0.299, green: 0.587, blue: 0.114 };
+
+export interface CropFilters {
   /** In frame pixels. */
   blurSigma?: number;
   /** Multiplies the colors. */
   gain?: number;
+  /** Makes the crop monochrome: each channel becomes the pixel's luma times its factor. */
+  tint?: ChannelFactors;
 }
 
 /** Skia's copy of one frame. */
 export interface FrameImage {
   /** Returns `region` as `size` × `size` RGBA pixels, black outside the frame. */
   crop: (region: Region, size: number, filters?: CropFilters) => Uint8Array<ArrayBuffer>;
+  /** Blends the frame into a `surface` of the same size. `opacity` is from 0 to 1. */
+  blendInto: (surface: SkSurface, opacity: number) => void;
   dispose: () => void;
 }
 
@@ -38,16 +51,39 @@ export interface Renderer {
   surfaces: Map<number, SkSurface>;
 }
 
+export function createSurface(skia: SkiaApi, width: number, height: number): SkSurface {
+  const surface = skia.Surface.Make(width, height);
+  if (surface === null) throw new Error(`Skia could not create a ${width}×${height} surface`);
+  return surface;
+}
+
 function getSurface({ skia, surfaces }: Renderer, size: number): SkSurface {
-  const surface = surfaces.get(size) ?? skia.Surface.Make(size, size);
-  if (surface === null) throw new Error(`Skia could not create a ${size}×${size} surface`);
+  const surface = surfaces.get(size) ?? createSurface(skia, size, size);
   surfaces.set(size, surface);
   return surface;
 }
 
+function createColorMatrix(gain: number, tint: ChannelFactors | undefined): number[] {
+  const alphaRow = [0, 0, 0, 1, 0];
+  if (tint === undefined) {
+    // prettier-ignore
+    return [
+      gain, 0, 0, 0, 0,
+      0, gain, 0, 0, 0,
+      0, 0, gain, 0, 0,
+      ...alphaRow,
+    ];
+  }
+  const lumaRow = [LUMA_WEIGHTS.red, LUMA_WEIGHTS.green, LUMA_WEIGHTS.blue, 0, 0];
+  const createRow = (factor: number): number[] => lumaRow.map((weight) => gain * factor * weight);
+  return [...createRow(tint.red), ...createRow(tint.green), ...createRow(tint.blue), ...alphaRow];
+}
+
 /** The paint holds its own reference to each filter. */
-function createPaint(skia: SkiaApi, { blurSigma = 0, gain = 1 }: CropFilters): SkPaint | null {
-  if (blurSigma === 0 && gain === 1) return null;
+function createPaint(skia: SkiaApi, filters: CropFilters): SkPaint | null {
+  const { blurSigma = 0, gain = 1, tint } = filters;
+  const hasColorFilter = gain !== 1 || tint !== undefined;
+  if (blurSigma === 0 && !hasColorFilter) return null;
 
   const paint = skia.Paint();
   if (blurSigma !== 0) {
@@ -55,14 +91,8 @@ function createPaint(skia: SkiaApi, { blurSigma = 0, gain = 1 }: CropFilters): S
     paint.setImageFilter(imageFilter);
     imageFilter.dispose();
   }
-  if (gain !== 1) {
-    // prettier-ignore
-    const colorFilter = skia.ColorFilter.MakeMatrix([
-      gain, 0, 0, 0, 0,
-      0, gain, 0, 0, 0,
-      0, 0, gain, 0, 0,
-      0, 0, 0, 1, 0,
-    ]);
+  if (hasColorFilter) {
+    const colorFilter = skia.ColorFilter.MakeMatrix(createColorMatrix(gain, tint));
     paint.setColorFilter(colorFilter);
     colorFilter.dispose();
   }
@@ -96,6 +126,31 @@ function drawCrop(
   return pixels as Uint8Array<ArrayBuffer>;
 }
 
+/** Disposing of the result disposes of `image`. */
+export function wrapSkiaImage(renderer: Renderer, image: SkImage): FrameImage {
+  return {
+    crop: (region, size, filters) => {
+      const paint = createPaint(renderer.skia, filters ?? {});
+      try {
+        return drawCrop(getSurface(renderer, size), image, region, size, paint);
+      } finally {
+        paint?.dispose();
+      }
+    },
+    blendInto: (surface, opacity) => {
+      const paint = renderer.skia.Paint();
+      try {
+        paint.setAlphaf(opacity);
+        const canvas = surface.getCanvas();
+        canvas.drawImageOptions(image, 0, 0, SAMPLING.nearestFilter, SAMPLING.noMipmap, paint);
+      } finally {
+        paint.dispose();
+      }
+    },
+    dispose: () => image.dispose(),
+  };
+}
+
 export function createFrameImage(renderer: Renderer, frame: VisionFrame): FrameImage {
   const { pixels, width, height, bytesPerRow } = frame;
   const minByteLength = bytesPerRow * (height - 1) + width * BYTES_PER_PIXEL;
@@ -117,14 +172,7 @@ export function createFrameImage(renderer: Renderer, frame: VisionFrame): FrameI
   }
 
   return {
-    crop: (region, size, filters) => {
-      const paint = createPaint(renderer.skia, filters ?? {});
-      try {
-        return drawCrop(getSurface(renderer, size), image, region, size, paint);
-      } finally {
-        paint?.dispose();
-      }
-    },
+    ...wrapSkiaImage(renderer, image),
     dispose: () => {
       image.dispose();
       data.dispose();

@@ -3,6 +3,7 @@
 import type { Point3D } from '../../domain/geometry';
 import { HAND_LANDMARK_COUNT, MIDDLE_FINGER, WRIST } from '../handPose/landmarkIndices';
 import { computeDirection, getElement } from '../math';
+import { getHandBlurSigma } from './brightness';
 import { getTensor, type FrameAnalysis } from './frameAnalysis';
 import { computeBounds, expandToSquare, projectToFrame, readLandmark, type Region } from './region';
 
@@ -26,7 +27,7 @@ export interface HandMeasurement {
 /** Returns null when `region` shows no hand. The fingers must point to the top of `region`. */
 export function measureHand(analysis: FrameAnalysis, region: Region): HandMeasurement | null {
   const input = analysis.image.crop(region, INPUT_SIZE, {
-    blurSigma: analysis.handBlurSigma,
+    blurSigma: getHandBlurSigma(analysis.brightness),
   }).buffer;
   const outputs = analysis.models.handLandmarks.runSync([input]);
   if (getElement(getTensor(outputs, 1), 0) < MIN_PRESENCE) return null;

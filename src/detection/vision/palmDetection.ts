@@ -1,5 +1,6 @@
 'worklet';
 
+import { getHandBlurSigma } from './brightness';
 import { decodeDetections, DETECTOR_INPUT_SIZE, type DetectorLayout } from './detections';
 import type { FrameAnalysis } from './frameAnalysis';
 import { createSquare, expandToSquare, type Region } from './region';
@@ -22,7 +23,7 @@ const MAX_PALM_TILT_RADIANS = 0.75 * Math.PI;
 /** Returns a landmark model crop for each hand in `searchRegion`, most confident first. */
 export function detectRaisedHands(analysis: FrameAnalysis, searchRegion: Region): Region[] {
   const input = analysis.image.crop(searchRegion, DETECTOR_INPUT_SIZE, {
-    blurSigma: analysis.handBlurSigma,
+    blurSigma: getHandBlurSigma(analysis.brightness),
   }).buffer;
   const outputs = analysis.models.palmDetector.runSync([input]);
   return decodeDetections(outputs, PALM_DETECTOR, searchRegion)

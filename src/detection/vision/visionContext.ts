@@ -2,6 +2,7 @@
 
 import type { Size } from '../../domain/geometry';
 import type { FaceTrack } from './faceTracker';
+import { createFrameAverage, type FrameAverage } from './frameAverage';
 import type { Renderer, SkiaApi } from './frameImage';
 import type { HandTrack } from './handTracker';
 import type { VisionModels } from './models';
@@ -22,6 +23,8 @@ export interface TrackerState {
 export interface VisionContext {
   renderer: Renderer;
   models: VisionModels;
+  /** Of the latest consecutive dim frames. */
+  frameAverage: FrameAverage;
   /** Null before the first frame. */
   trackerState: TrackerState | null;
   /** Outlives `trackerState`, so that an id is never reused. */
@@ -30,5 +33,11 @@ export interface VisionContext {
 
 /** The context is mutable. Create and use it on one worklet runtime, and never capture it. */
 export function createVisionContext(skia: SkiaApi, models: VisionModels): VisionContext {
-  return { renderer: { skia, surfaces: new Map() }, models, trackerState: null, nextTrackId: 1 };
+  return {
+    renderer: { skia, surfaces: new Map() },
+    models,
+    frameAverage: createFrameAverage(),
+    trackerState: null,
+    nextTrackId: 1,
+  };
 }
