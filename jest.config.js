@@ -34,6 +34,8 @@ module.exports = {
   coverageProvider: 'v8',
   // With an empty transform cache, the first render compiles React Native's lazy modules.
   testTimeout: 180_000,
+  // A worker grows with each file, and a large one exits too slowly for Jest's shutdown.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       ...sharedConfig,
