@@ -14,8 +14,8 @@ export function createTiming(
 export const timings = {
   press: createTiming(100),
   tracking: createTiming(100, Easing.linear),
-  /** Replaces scaling and sliding under Reduce Motion. */
-  reducedMotion: createTiming(150),
+  /** Replaces a movement under Reduce Motion. */
+  instant: createTiming(0),
   fade: createTiming(200),
   tick: createTiming(240),
   slide: createTiming(320),

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useAppearance } from '../../../ui/AppearanceContext';
 import { Icon } from '../../../ui/Icon';
-import { createTiming, timings } from '../../../ui/motion';
+import { timings } from '../../../ui/motion';
 import { PressableScale } from '../../../ui/PressableScale';
 import { colors, getTranslucentColor, radii } from '../../../ui/theme';
 import { SHUTTER_SIZE } from '../cameraLayout';
@@ -40,7 +40,7 @@ interface ShutterButtonProps {
 
 export function ShutterButton({ view, isOnLight, onPress }: ShutterButtonProps): ReactElement {
   const action = getShutterAction(view);
-  const timing = useAppearance().isReduceMotionEnabled ? createTiming(0) : timings.fade;
+  const timing = useAppearance().isReduceMotionEnabled ? timings.instant : timings.fade;
   const discSize = action === 'stop' ? 28 : 62;
   const discRadius = action === 'stop' ? 8 : 31;
   const discStyle = useAnimatedStyle(() => ({

@@ -12,13 +12,12 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAppearance } from '../../../ui/AppearanceContext';
 import { isDismissDrag, projectDrag } from '../../../ui/drag';
-import { createTiming, timings } from '../../../ui/motion';
+import { timings } from '../../../ui/motion';
 
 const PAGE_GAP = 16;
 const DRAG_ACTIVATION_DISTANCE = 14;
 /** The fraction of a drag that moves the page beyond the first or last one. */
 const OVERSCROLL_FACTOR = 0.3;
-const NO_ANIMATION = createTiming(0);
 
 export interface Page {
   key: string;
@@ -58,7 +57,7 @@ interface PagerProps {
 /** Swipes sideways between pages, and down to dismiss. */
 export function Pager(props: PagerProps): ReactElement {
   const { pages, currentIndex, width, isSwipeEnabled, onSelectIndex, onDismiss } = props;
-  const timing = useAppearance().isReduceMotionEnabled ? NO_ANIMATION : timings.slide;
+  const timing = useAppearance().isReduceMotionEnabled ? timings.instant : timings.slide;
   const stride = width + PAGE_GAP;
   const minIndex = pages[0]?.index ?? currentIndex;
   const maxIndex = pages.at(-1)?.index ?? currentIndex;
