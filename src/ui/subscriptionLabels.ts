@@ -27,3 +27,8 @@ export const STORE_NOTICES = {
     message: 'Check your connection. The camera still works offline.',
   },
 } satisfies Record<string, ToastContent>;
+
+/** Returns the accessibility label of a control that Premium can lock. */
+export function getLockableLabel(title: string, isLocked: boolean): string {
+  return isLocked ? `${title}, Requires Premium` : title;
+}

@@ -8,6 +8,7 @@ import { useStores } from '../../../state/StoresContext';
 import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { colors, radii } from '../../../ui/theme';
+import { getLockableLabel } from '../../../ui/subscriptionLabels';
 import { Chip, ChipText } from './Chip';
 
 interface ModeOptionProps {
@@ -29,7 +30,7 @@ function ModeOption({ mode, label, isLocked = false }: ModeOptionProps): ReactEl
   return (
     <PressableScale
       role="radio"
-      aria-label={isLocked ? `${label}, Requires Premium` : label}
+      aria-label={getLockableLabel(label, isLocked)}
       aria-checked={isSelected}
       onPress={isLocked ? () => navigation.navigate('Upgrade') : selectMode}
       style={styles.target}

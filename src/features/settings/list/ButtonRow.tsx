@@ -4,7 +4,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { colors } from '../../../ui/theme';
-import { getRowLabel, SettingsRow, type RowContent } from './SettingsRow';
+import { getLockableLabel } from '../../../ui/subscriptionLabels';
+import { SettingsRow, type RowContent } from './SettingsRow';
 
 interface ButtonRowProps extends RowContent {
   trailingGlyph?: Glyph;
@@ -22,7 +23,7 @@ export function ButtonRow({
 }: ButtonRowProps): ReactElement {
   return (
     <PressableScale
-      aria-label={getRowLabel(content.title, isLocked)}
+      aria-label={getLockableLabel(content.title, isLocked)}
       aria-busy={isLoading}
       accessibilityHint={content.subtitle}
       onPress={onPress}

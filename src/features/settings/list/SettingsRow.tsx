@@ -19,10 +19,6 @@ interface SettingsRowProps extends RowContent {
   children?: ReactNode;
 }
 
-export function getRowLabel(title: string, isLocked: boolean): string {
-  return isLocked ? `${title}, Requires Premium` : title;
-}
-
 /** The layout of every row. It handles no press itself. */
 export function SettingsRow({
   glyph,

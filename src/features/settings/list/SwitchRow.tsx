@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useStores } from '../../../state/StoresContext';
 import { PressableScale } from '../../../ui/PressableScale';
 import { SwitchIndicator } from '../../../ui/SwitchIndicator';
-import { getRowLabel, SettingsRow, type RowContent } from './SettingsRow';
+import { getLockableLabel } from '../../../ui/subscriptionLabels';
+import { SettingsRow, type RowContent } from './SettingsRow';
 
 interface SwitchRowProps extends RowContent {
   isOn: boolean;
@@ -26,7 +27,7 @@ export function SwitchRow({
   return (
     <PressableScale
       role="switch"
-      aria-label={getRowLabel(content.title, isLocked)}
+      aria-label={getLockableLabel(content.title, isLocked)}
       aria-checked={isOn}
       accessibilityHint={content.subtitle}
       onPress={toggleSwitch}

@@ -12,7 +12,8 @@ import { Icon } from '../../../ui/Icon';
 import { PressableScale } from '../../../ui/PressableScale';
 import { Stepper } from '../../../ui/Stepper';
 import { colors, maxFontScales, MIN_TARGET_SIZE, radii } from '../../../ui/theme';
-import { getRowLabel, SettingsRow } from '../list/SettingsRow';
+import { getLockableLabel } from '../../../ui/subscriptionLabels';
+import { SettingsRow } from '../list/SettingsRow';
 
 const RANGE_TEXT = `${MIN_COUNTDOWN_SEC} to ${MAX_COUNTDOWN_SEC}`;
 
@@ -52,7 +53,7 @@ export function CountdownLengthRow(): ReactElement {
       : `Runs at ${FREE_COUNTDOWN_SEC} s for now`;
   return (
     <PressableScale
-      aria-label={getRowLabel(`Countdown length, ${valueText}`, true)}
+      aria-label={getLockableLabel(`Countdown length, ${valueText}`, true)}
       accessibilityHint={subtitle}
       onPress={() => navigation.navigate('Upgrade')}
     >
